@@ -26,3 +26,22 @@ export function convertGainToDb(gain: number): number {
 export function getSmoothingCoefficient(timeConstantSeconds: number, updateRateHz: number): number {
   return 1 - Math.exp(-1 / (timeConstantSeconds * updateRateHz));
 }
+
+const DENORMAL_THRESHOLD: number = 1e-20;
+
+/** Returns 0 for an inaudibly small `value`. Apply it to recursive state once per block. */
+export function flushDenormal(value: number): number {
+  return Math.abs(value) < DENORMAL_THRESHOLD ? 0 : value;
+}
+
+const MAX_FREQUENCY_TO_SAMPLE_RATE_RATIO: number = 0.49;
+
+/** Converts `frequencyHz` to radians per sample, limited to just below the Nyquist frequency. */
+export function getAngularFrequency(frequencyHz: number, sampleRate: number): number {
+  return TWO_PI * clampNumber(frequencyHz / sampleRate, 0, MAX_FREQUENCY_TO_SAMPLE_RATE_RATIO);
+}
+
+/** Returns the analog frequency that the bilinear transform maps to `frequencyHz`. */
+export function getPrewarpedFrequency(frequencyHz: number, sampleRate: number): number {
+  return Math.tan(0.5 * getAngularFrequency(frequencyHz, sampleRate));
+}
