@@ -11,14 +11,8 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
-import {
-  C_HOST_DIRECTORY,
-  CHECKED_SYNTH_WASM_PATH,
-  compileToWasm,
-  PROJECT_DIRECTORY,
-  SYNTH_WASM_PATH,
-  translateToC,
-} from './native/synth-compiler';
+import { CHECKED_SYNTH_WASM_PATH, SYNTH_WASM_PATH } from './audio/synth-module';
+import { C_HOST_DIRECTORY, compileToWasm, translateToC } from './native/synth-compiler';
 
 const ENTRY_PATH = 'synth/index.ts';
 const BUILD_DIRECTORY = path.dirname(SYNTH_WASM_PATH);
@@ -33,13 +27,13 @@ const OUTPUT_PATHS = [
 ];
 
 function hashInputs(): string {
-  const sourcePaths = readdirSync(path.join(PROJECT_DIRECTORY, 'synth'), { recursive: true, encoding: 'utf8' })
+  const sourcePaths = readdirSync('synth', { recursive: true, encoding: 'utf8' })
     .filter((fileName) => fileName.endsWith('.ts') && !fileName.endsWith('.test.ts'))
     .map((fileName) => path.join('synth', fileName))
     .sort();
   const hash = createHash('sha256');
   for (const inputPath of [...sourcePaths, 'scripts/native/synth-compiler.ts', 'package-lock.json']) {
-    hash.update(inputPath).update(readFileSync(path.join(PROJECT_DIRECTORY, inputPath)));
+    hash.update(inputPath).update(readFileSync(inputPath));
   }
   return hash.digest('hex');
 }

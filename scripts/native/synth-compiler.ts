@@ -3,10 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-export const C_HOST_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/audio-engine/c');
-export const SYNTH_WASM_PATH = path.join(PROJECT_DIRECTORY, 'build/synth/synth.wasm');
-export const CHECKED_SYNTH_WASM_PATH = path.join(PROJECT_DIRECTORY, 'build/synth/synth-checked.wasm');
+export const C_HOST_DIRECTORY = 'modules/audio-engine/c';
 
 /** Size of the linear memory in 64 KiB pages. It must equal `WASM_RT_PAGE_COUNT` in wasm-rt.h. */
 const MEMORY_PAGE_COUNT = 128;
@@ -25,9 +22,7 @@ const UNCHECKED_FLAGS = ['--uncheckedBehavior', 'always', '--noAssert'];
 export const runProgram = promisify(execFile);
 
 async function runPackageScript(scriptPath: string, scriptArguments: string[]): Promise<void> {
-  await runProgram(process.execPath, [path.join('node_modules', scriptPath), ...scriptArguments], {
-    cwd: PROJECT_DIRECTORY,
-  });
+  await runProgram(process.execPath, [path.join('node_modules', scriptPath), ...scriptArguments]);
 }
 
 /** Compiles AssemblyScript. In a `checked` module, an array index out of bounds traps. */
