@@ -1,0 +1,93 @@
+import { Random } from '../../dsp/random';
+import { OutdoorField } from '../shared/outdoor-field';
+import { BirdSpecies } from './song-grammar';
+import { SongSequencer } from './song-sequencer';
+import { Syrinx } from './syrinx';
+import { Woodland } from './woodland';
+
+const AMPLITUDE: number = 0.3;
+const PITCH_SPREAD: number = 0.07;
+const DISTANCE_SPREAD: number = 0.15;
+const MAX_PAN: number = 0.85;
+const MIN_SONG_COUNT: i32 = 3;
+const SONG_COUNT_RANGE: i32 = 7;
+const REST_SPREAD: number = 0.6;
+const MIN_REPLY_DELAY_SECONDS: number = 0.15;
+const MAX_REPLY_DELAY_SECONDS: number = 0.7;
+
+/** The singer in one territory. After a bout of songs, an individual of another species takes over a new perch. */
+export class Bird {
+  private readonly blockSeconds: number;
+  private readonly random: Random;
+  private readonly candidates: BirdSpecies[];
+  private readonly meanDistanceMeters: number;
+  private readonly meanRestSeconds: number;
+  private readonly syrinx: Syrinx;
+  private readonly song: SongSequencer;
+  private species: BirdSpecies;
+  private distanceMeters: number = 0;
+  private remainingSongCount: i32 = 0;
+  private isSinging: boolean = false;
+  private remainingRestSeconds: number;
+  private syllableElapsedSeconds: number = 0;
+
+  constructor(
+    field: OutdoorField,
+    random: Random,
+    candidates: BirdSpecies[],
+    distanceMeters: number,
+    restSeconds: number,
+  ) {
+    this.blockSeconds = field.bus.blockSeconds;
+    this.random = random;
+    this.candidates = candidates;
+    this.meanDistanceMeters = distanceMeters;
+    this.meanRestSeconds = restSeconds;
+    this.syrinx = new Syrinx(field, random);
+    this.song = new SongSequencer(random, candidates[0]);
+    this.species = candidates[0];
+    this.remainingRestSeconds = restSeconds * random.nextUnit();
+  }
+
+  /** Returns true if a song ended in this block. */
+  addBlock(woodland: Woodland): boolean {
+    if (!this.isSinging) {
+      this.remainingRestSeconds -= this.blockSeconds * woodland.activity;
+      if (this.remainingRestSeconds <= 0) this.startSong();
+      return false;
+    }
+    this.syllableElapsedSeconds += this.blockSeconds;
+    if (this.syllableElapsedSeconds >= this.song.durationSeconds + this.song.gapSeconds) {
+      this.syllableElapsedSeconds = 0;
+      this.isSinging = this.song.advanceSyllable();
+    }
+    this.syrinx.oscillator.distanceMeters = this.distanceMeters + woodland.distanceMeters;
+    this.syrinx.addBlock(this.song, this.syllableElapsedSeconds);
+    return !this.isSinging;
+  }
+
+  /** Cuts the current rest short. A bird that is singing ignores it. */
+  scheduleReply(): void {
+    if (this.isSinging) return;
+    this.remainingRestSeconds = this.random.nextInRange(MIN_REPLY_DELAY_SECONDS, MAX_REPLY_DELAY_SECONDS);
+  }
+
+  private startSong(): void {
+    if (this.remainingSongCount === 0) this.startBout();
+    this.remainingSongCount--;
+    this.remainingRestSeconds = this.meanRestSeconds * (1 + REST_SPREAD * this.random.nextBipolar());
+    this.isSinging = true;
+    this.song.startSong(this.species);
+  }
+
+  private startBout(): void {
+    const random: Random = this.random;
+    this.species = this.candidates[random.nextIndex(this.candidates.length)];
+    this.remainingSongCount = MIN_SONG_COUNT + random.nextIndex(SONG_COUNT_RANGE);
+    this.distanceMeters = this.meanDistanceMeters * (1 + DISTANCE_SPREAD * random.nextBipolar());
+    this.syrinx.pitch = 1 + PITCH_SPREAD * random.nextBipolar();
+    this.syrinx.amplitude = AMPLITUDE * this.species.gain;
+    this.syrinx.oscillator.harmonicGain = this.species.harmonicGain;
+    this.syrinx.oscillator.pan = MAX_PAN * random.nextBipolar();
+  }
+}

@@ -1,0 +1,73 @@
+import { getSmoothingCoefficient, interpolateLinear } from '../../dsp/math';
+import { Random } from '../../dsp/random';
+import { SmoothRandom } from '../../dsp/smooth-random';
+import { MidSideBus } from '../shared/mid-side-bus';
+import { TurbulenceBand } from '../shared/turbulence-band';
+import { WindField } from './wind-field';
+
+const OPEN_AMPLITUDE: number = 0.012;
+const SHELTERED_AMPLITUDE: number = 0.002;
+const OPEN_CENTER_HZ: number = 3400;
+const SHELTERED_CENTER_HZ: number = 1900;
+const QUALITY_FACTOR: number = 0.7;
+const ROLLOFF_HZ: number = 6000;
+const LEFT_LAG_SECONDS: number = 0.6;
+const RIGHT_LAG_SECONDS: number = 1.1;
+const SWAY_RATE_HZ: number = 2.2;
+const SWAY_DEPTH: number = 0.25;
+const COLLISION_RATE_HZ: number = 45;
+const COLLISION_DECAY_SECONDS: number = 0.008;
+const COLLISION_GAIN: number = 1.6;
+
+/** The rustle of a tree on each side. Branches take time to start and stop swaying, so it lags the gust. */
+export class Leaves {
+  private readonly band: TurbulenceBand;
+  private readonly leftTree: TreeEnvelope;
+  private readonly rightTree: TreeEnvelope;
+
+  constructor(bus: MidSideBus, random: Random) {
+    this.band = new TurbulenceBand(bus, random.createStream());
+    this.leftTree = new TreeEnvelope(bus.blockSeconds, random.createStream(), LEFT_LAG_SECONDS);
+    this.rightTree = new TreeEnvelope(bus.blockSeconds, random.createStream(), RIGHT_LAG_SECONDS);
+    this.band.setHighShelf(ROLLOFF_HZ, 0);
+  }
+
+  addBlock(field: WindField, position: number): void {
+    const amplitude: number = interpolateLinear(OPEN_AMPLITUDE, SHELTERED_AMPLITUDE, position);
+    this.band.setResonance(interpolateLinear(OPEN_CENTER_HZ, SHELTERED_CENTER_HZ, position), QUALITY_FACTOR);
+    this.band.addBlock(
+      amplitude * this.leftTree.nextGain(field.speed),
+      amplitude * this.rightTree.nextGain(field.speed),
+    );
+  }
+}
+
+class TreeEnvelope {
+  private readonly blockSeconds: number;
+  private readonly random: Random;
+  private readonly sway: SmoothRandom;
+  private readonly lagCoefficient: number;
+  private readonly collisionDecay: number;
+  private laggedSpeed: number = 1;
+  private collisionEnvelope: number = 0;
+
+  constructor(blockSeconds: number, random: Random, lagSeconds: number) {
+    this.blockSeconds = blockSeconds;
+    this.random = random;
+    this.sway = new SmoothRandom(random);
+    this.lagCoefficient = getSmoothingCoefficient(lagSeconds, 1 / blockSeconds);
+    this.collisionDecay = Math.exp(-blockSeconds / COLLISION_DECAY_SECONDS);
+  }
+
+  nextGain(windSpeed: number): number {
+    this.laggedSpeed += this.lagCoefficient * (windSpeed - this.laggedSpeed);
+    const speed: number = this.laggedSpeed;
+    this.collisionEnvelope *= this.collisionDecay;
+    if (this.random.nextUnit() < COLLISION_RATE_HZ * speed * this.blockSeconds) {
+      const impactSpeed: number = this.random.nextUnit();
+      this.collisionEnvelope += COLLISION_GAIN * impactSpeed * impactSpeed;
+    }
+    const swayGain: number = 1 + SWAY_DEPTH * this.sway.nextValue(this.blockSeconds * SWAY_RATE_HZ);
+    return speed * speed * speed * swayGain * (1 + this.collisionEnvelope);
+  }
+}

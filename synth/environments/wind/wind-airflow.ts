@@ -1,0 +1,30 @@
+import { interpolateLinear } from '../../dsp/math';
+import { Random } from '../../dsp/random';
+import { MidSideBus } from '../shared/mid-side-bus';
+import { TurbulenceBand } from '../shared/turbulence-band';
+import { WindField } from './wind-field';
+
+const AMPLITUDE: number = 0.07;
+const CENTER_HZ: number = 380;
+const QUALITY_FACTOR: number = 0.8;
+const OPEN_ROLLOFF_HZ: number = 1500;
+const SHELTERED_ROLLOFF_HZ: number = 350;
+const OPEN_HISS_GAIN: number = 0.1;
+
+/** Broadband flow noise around obstacles. Its level and its frequency both rise with the speed. */
+export class WindAirflow {
+  private readonly band: TurbulenceBand;
+
+  constructor(bus: MidSideBus, random: Random) {
+    this.band = new TurbulenceBand(bus, random.createStream());
+  }
+
+  addBlock(field: WindField, position: number): void {
+    const speed: number = field.speed;
+    const amplitude: number = AMPLITUDE * speed * speed;
+    const rolloffHz: number = speed * interpolateLinear(OPEN_ROLLOFF_HZ, SHELTERED_ROLLOFF_HZ, position);
+    this.band.setResonance(CENTER_HZ * speed, QUALITY_FACTOR);
+    this.band.setHighShelf(rolloffHz, OPEN_HISS_GAIN * (1 - position));
+    this.band.addBlock(amplitude * (1 + field.pan), amplitude * (1 - field.pan));
+  }
+}
