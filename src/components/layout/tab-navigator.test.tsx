@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+import { pressControl, renderApp } from '../../../test/support/render-app';
+
+test.each([
+  ['Presets', '/presets'],
+  ['Music', '/music'],
+  ['Space', '/space'],
+  ['Output', '/output'],
+  ['Settings', '/settings'],
+])('the %s tab opens %s', async (tabName, expectedPathname) => {
+  const app = await renderApp();
+  await pressControl('tab', tabName);
+  expect(app.getPathname()).toBe(expectedPathname);
+});
+
+test('the current tab is marked as selected', async () => {
+  await renderApp('/music');
+  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Music');
+});

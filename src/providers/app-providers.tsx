@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import type { Runtime } from '@/runtime';
+import { RuntimeContext } from './runtime-context';
+import { ThemeProvider } from './theme-provider';
+
+interface AppProvidersProps {
+  runtime: Runtime;
+  children: ReactNode;
+}
+
+export function AppProviders({ runtime, children }: AppProvidersProps): ReactNode {
+  return (
+    <RuntimeContext value={runtime}>
+      <I18nextProvider i18n={runtime.i18n}>
+        <ThemeProvider>{children}</ThemeProvider>
+      </I18nextProvider>
+    </RuntimeContext>
+  );
+}

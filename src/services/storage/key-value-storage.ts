@@ -1,0 +1,10 @@
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** Storage that survives a reinstall where the platform allows it. */
+export type SecureStorage = Pick<KeyValueStorage, 'getItem' | 'setItem'>;

@@ -1,0 +1,24 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface Toast {
+  message: string;
+  /** A second line, such as the cause of an error. */
+  detail?: string;
+  tone?: 'info' | 'success' | 'error';
+  action?: { label: string; onPress(): void };
+}
+
+export interface ToastState {
+  toast: Toast | null;
+  /** Replaces the visible toast. */
+  showToast(toast: Toast): void;
+  dismissToast(): void;
+}
+
+export function createToastStore(): StoreApi<ToastState> {
+  return createStore<ToastState>()((set) => ({
+    toast: null,
+    showToast: (toast) => set({ toast }),
+    dismissToast: () => set({ toast: null }),
+  }));
+}
