@@ -1,15 +1,17 @@
 // The exports of the compiled module. In WebAssembly, an ArrayBuffer result is an address in linear memory.
+import { SpectrumAnalyzer } from './analysis/spectrum-analyzer';
 import { BLOCK_FRAME_COUNT } from './constants';
 import { PARAMETER_COUNT } from './parameter-layout';
+import { MixBus } from './spatial/mix-bus';
 import { STATUS_COUNT } from './status-layout';
 import { Synthesizer } from './synthesizer';
 
 const parameters = new Float64Array(PARAMETER_COUNT);
 const status = new Float64Array(STATUS_COUNT);
-const left = new Float64Array(BLOCK_FRAME_COUNT);
-const right = new Float64Array(BLOCK_FRAME_COUNT);
+const bus = new MixBus();
 const input = new Float64Array(BLOCK_FRAME_COUNT);
 let synthesizer: Synthesizer | null = null;
+let analyzer: SpectrumAnalyzer | null = null;
 
 function getSynthesizer(): Synthesizer {
   const instance = synthesizer;
@@ -17,15 +19,21 @@ function getSynthesizer(): Synthesizer {
   return instance;
 }
 
+function getAnalyzer(): SpectrumAnalyzer {
+  const instance = analyzer;
+  if (instance === null) throw new Error('initializeAnalyzer has not been called.');
+  return instance;
+}
+
 /** Allocates the synthesizer. Memory is never freed, so call it once per module instance. */
 export function initializeSynth(sampleRate: number, seed: i32): void {
-  status.fill(0);
-  synthesizer = new Synthesizer(sampleRate, seed);
+  synthesizer = new Synthesizer(sampleRate, seed, bus, status);
 }
 
 /** Allocates only the spectrum analyzer, for `analyzeBlock`. */
-export function initializeAnalyzer(_sampleRate: number): void {
-  status.fill(0);
+export function initializeAnalyzer(sampleRate: number): void {
+  analyzer = new SpectrumAnalyzer(sampleRate);
+  getAnalyzer().resetState(status);
 }
 
 export function getParameterBuffer(): ArrayBuffer {
@@ -37,11 +45,11 @@ export function getStatusBuffer(): ArrayBuffer {
 }
 
 export function getLeftBuffer(): ArrayBuffer {
-  return left.buffer;
+  return bus.left.buffer as ArrayBuffer;
 }
 
 export function getRightBuffer(): ArrayBuffer {
-  return right.buffer;
+  return bus.right.buffer as ArrayBuffer;
 }
 
 export function getInputBuffer(): ArrayBuffer {
@@ -66,17 +74,21 @@ export function applyParameters(): void {
 }
 
 /** `radians` is the device's raw yaw, positive leftward. */
-export function setHeadYaw(_radians: number): void {}
+export function setHeadYaw(radians: number): void {
+  getSynthesizer().listener.setDeviceYaw(radians);
+}
 
 /** Overwrites the left and right buffers, and updates the status buffer. */
 export function renderBlock(): void {
-  getSynthesizer().renderBlock(left, right, status);
+  getSynthesizer().renderBlock();
 }
 
 /** Adds the input buffer to the spectrum in the status buffer. */
-export function analyzeBlock(): void {}
+export function analyzeBlock(): void {
+  getAnalyzer().analyzeBlock(input, status);
+}
 
 /** True from the end of a fade-out or of the sleep timer until `Playing` is 1 with a new `StartSerial`. */
 export function isFinished(): boolean {
-  return getSynthesizer().isFinished();
+  return getSynthesizer().transport.isFinished;
 }

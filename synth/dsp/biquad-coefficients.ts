@@ -1,4 +1,4 @@
-import { convertDbToGain, getAngularFrequency } from './math';
+import { convertDbToGain, getAngularFrequency, interpolateLinear } from './math';
 
 export const BUTTERWORTH_Q: number = Math.SQRT1_2;
 
@@ -26,6 +26,15 @@ export class BiquadCoefficients {
 
   copyCoefficients(source: BiquadCoefficients): void {
     this.setCoefficients(source.b0, source.b1, source.b2, 1, source.a1, source.a2);
+  }
+
+  /** The result is stable whenever `start` and `end` are, because the region of stability is convex. */
+  interpolateCoefficients(start: BiquadCoefficients, end: BiquadCoefficients, fraction: number): void {
+    this.b0 = interpolateLinear(start.b0, end.b0, fraction);
+    this.b1 = interpolateLinear(start.b1, end.b1, fraction);
+    this.b2 = interpolateLinear(start.b2, end.b2, fraction);
+    this.a1 = interpolateLinear(start.a1, end.a1, fraction);
+    this.a2 = interpolateLinear(start.a2, end.a2, fraction);
   }
 
   setLowPass(cutoffHz: number, q: number): void {
