@@ -1,0 +1,118 @@
+import { BLACK_COLOR, BLUE_COLOR, BROWN_COLOR, PINK_COLOR, VIOLET_COLOR, WHITE_COLOR } from '@synth/noise/noise-color';
+import { composeMix } from './compose-mix';
+
+export const SLEEP_MIXES = {
+  // Brown noise that rises and falls five times a minute.
+  deepSleep: composeMix({
+    nodes: [
+      {
+        pad: { color: BROWN_COLOR, tilt: 0.1, level: 0.7, width: 1 },
+        motion: { kind: 'breathe', periodSec: 12 },
+      },
+    ],
+  }),
+
+  // Even, light rain over a floor of darkened pink noise.
+  softRain: composeMix({
+    nodes: [
+      {
+        pad: { color: BLUE_COLOR, tilt: 0.05, level: 0.68, width: 0.9 },
+        environment: { kind: 'rain', amount: 0.4, position: 0.4, restlessness: 0.2 },
+        location: { azimuthDeg: 10, distance: 0.35 },
+      },
+      {
+        pad: { color: PINK_COLOR, tilt: -0.6, level: 0.48, width: 0.8 },
+        motion: { kind: 'drift', periodSec: 90 },
+        location: { azimuthDeg: 345, distance: 0.35 },
+      },
+    ],
+  }),
+
+  // Distant crickets and a low breeze around a warm drone.
+  nightField: composeMix({
+    nodes: [
+      {
+        pad: { color: VIOLET_COLOR, tilt: 0.45, level: 0.4, width: 0.6 },
+        environment: { kind: 'crickets', amount: 0.45, position: 0.65, restlessness: 0.2 },
+        location: { azimuthDeg: 35, distance: 0.35 },
+      },
+      {
+        pad: { color: BLUE_COLOR, tilt: -0.05, level: 0.6, width: 0.85 },
+        environment: { kind: 'wind', amount: 0.3, position: 0.45, restlessness: 0.2 },
+        location: { azimuthDeg: 325, distance: 0.35 },
+      },
+      {
+        pad: { color: BROWN_COLOR, tilt: -0.6, level: 0.4, width: 0.75 },
+        motion: { kind: 'drift', periodSec: 120 },
+        location: { azimuthDeg: 180, distance: 0.35 },
+      },
+    ],
+    music: { key: 5, feel: 'warm', chord: 'fifth', alive: 0, cycleSec: 300 },
+  }),
+
+  // Small waves far down the beach. Brown noise fills the troughs between them.
+  lowTide: composeMix({
+    nodes: [
+      {
+        pad: { color: BLUE_COLOR, tilt: -0.25, level: 0.68, width: 1 },
+        environment: { kind: 'ocean', amount: 0.35, position: 0.55, restlessness: 0.2 },
+      },
+      {
+        pad: { color: BROWN_COLOR, tilt: 0.45, level: 0.48, width: 0.7 },
+        motion: { kind: 'waves', periodSec: 40 },
+        location: { azimuthDeg: 180, distance: 0.35 },
+      },
+    ],
+  }),
+
+  // Embers in the stove, and wind behind thick walls.
+  winterCabin: composeMix({
+    nodes: [
+      {
+        pad: { color: BROWN_COLOR, tilt: -0.45, level: 0.62, width: 0.9 },
+        environment: { kind: 'fire', amount: 0.4, position: 0.5, restlessness: 0.1 },
+        location: { azimuthDeg: 335, distance: 0.35 },
+      },
+      {
+        pad: { color: WHITE_COLOR, tilt: 0.35, level: 0.56, width: 0.85 },
+        environment: { kind: 'wind', amount: 0.55, position: 0.8, restlessness: 0.25 },
+        location: { azimuthDeg: 140, distance: 0.35 },
+      },
+    ],
+  }),
+
+  // A steady fan at the foot of the bed.
+  bedroomFan: composeMix({
+    nodes: [
+      {
+        pad: { color: WHITE_COLOR, tilt: 0.2, level: 0.68, width: 0.95 },
+        environment: { kind: 'fan', amount: 0.45, position: 0.35, restlessness: 0.05 },
+        location: { azimuthDeg: 10, distance: 0.35 },
+      },
+      {
+        pad: { color: BROWN_COLOR, tilt: -0.45, level: 0.44, width: 0.75 },
+        location: { azimuthDeg: 200, distance: 0.35 },
+      },
+    ],
+  }),
+
+  // Engine rumble, cabin air and a dark fifth.
+  nightFlight: composeMix({
+    nodes: [
+      {
+        pad: { color: BLACK_COLOR, tilt: -0.3, level: 0.56, width: 0.95 },
+        location: { azimuthDeg: 200, distance: 0.35 },
+      },
+      {
+        pad: { color: BROWN_COLOR, tilt: 0.55, level: 0.62, width: 0.8 },
+        motion: { kind: 'drift', periodSec: 120 },
+      },
+      {
+        pad: { color: WHITE_COLOR, tilt: -0.7, level: 0.28, width: 0.55 },
+        motion: { kind: 'drift', periodSec: 75 },
+        location: { azimuthDeg: 40, distance: 0.35 },
+      },
+    ],
+    music: { key: 9, feel: 'dark', chord: 'fifth', alive: 0, cycleSec: 600 },
+  }),
+};
