@@ -1,3 +1,6 @@
+/** Every host runs the synthesizer at this rate, in Hz, and lets the system resample. */
+export const HOST_SAMPLE_RATE = 48000;
+
 export interface AudioRoute {
   /** `ambiguous` is a Bluetooth or USB device, which may be headphones or a speaker. */
   kind: 'headphones' | 'ambiguous' | 'builtInSpeaker' | 'externalSpeaker';
