@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { set as setDateValues } from 'date-fns/set';
 import * as v from 'valibot';
 
@@ -44,11 +45,15 @@ export function getRemainingSeconds(timer: SleepTimer, nowMs: number): number {
   return Math.max(0, (timer.endsAtMs - (timer.heldAtMs ?? nowMs)) / 1000);
 }
 
-/** Returns the time at which a timer for `choice` that starts at `nowMs` ends. */
-export function getChoiceEndMs(choice: TimerChoice, nowMs: number): number {
-  if (choice.kind === 'duration') return nowMs + choice.durationMinutes * 60_000;
-  const hours = Math.floor(choice.clockMinutes / 60);
-  const clockTime = { hours, minutes: choice.clockMinutes % 60, seconds: 0, milliseconds: 0 };
+/** Returns the first time after `nowMs` at which the local clock reads `clockMinutes` after midnight. */
+export function getNextClockTimeMs(clockMinutes: number, nowMs: number): number {
+  const clockTime = { hours: Math.floor(clockMinutes / 60), minutes: clockMinutes % 60, seconds: 0, milliseconds: 0 };
   const todayMs = setDateValues(nowMs, clockTime).getTime();
   return todayMs > nowMs ? todayMs : setDateValues(addDays(nowMs, 1), clockTime).getTime();
+}
+
+/** Returns the time at which a timer for `choice` that starts at `nowMs` ends. */
+export function getChoiceEndMs(choice: TimerChoice, nowMs: number): number {
+  if (choice.kind === 'clockTime') return getNextClockTimeMs(choice.clockMinutes, nowMs);
+  return addMinutes(nowMs, choice.durationMinutes).getTime();
 }

@@ -1,6 +1,9 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
+import { secondsToHours } from 'date-fns/secondsToHours';
+import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 import type { TFunction } from 'i18next';
 import type { PlaybackStop } from '@/models/playback-stop';
+import type { SleepTimer } from '@/models/sleep-timer';
 import type { Formatter } from './formatter';
 
 /** Returns when playback stopped as `message`, and why as `detail`. */
@@ -16,4 +19,21 @@ export function describeStop(
       ? t('playback.stoppedAt', { time })
       : t('playback.stoppedOnDay', { time, day: formatter.formatDay(date) });
   return { message, detail: t(`playback.stopCauses.${stop.cause}`) };
+}
+
+/** "44:38", or "7:05:09" from one hour up. */
+export function formatCountdown(totalSeconds: number, formatter: Formatter): string {
+  const hours = secondsToHours(totalSeconds);
+  const minutes = secondsToMinutes(totalSeconds) % 60;
+  const seconds = totalSeconds % 60;
+  const fields = hours > 0 ? [hours, minutes, seconds] : [minutes, seconds];
+  const zero = formatter.formatNumber(0);
+  return fields.map((field, index) => formatter.formatNumber(field).padStart(index === 0 ? 1 : 2, zero)).join(':');
+}
+
+/** Says what `timer` does next. */
+export function describeTimer(timer: SleepTimer, remainingSeconds: number, t: TFunction, formatter: Formatter): string {
+  if (timer.heldAtMs !== null) return t('sleepTimer.held');
+  const time = formatter.formatClockTime(timer.endsAtMs);
+  return t(remainingSeconds <= timer.fadeSeconds ? 'sleepTimer.fading' : 'sleepTimer.endsAt', { time });
 }

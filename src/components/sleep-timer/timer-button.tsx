@@ -1,0 +1,28 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/ui/chip';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useTimerSeconds } from '@/hooks/use-timer-seconds';
+import { TimerSheet } from './timer-sheet';
+
+/** Shows the sleep timer's remaining minutes, and opens its sheet. */
+export function TimerButton(): ReactNode {
+  const { t } = useTranslation();
+  const remainingSeconds = useTimerSeconds(60);
+  const duration = useFormatter().formatDuration(remainingSeconds);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const hasTimer = remainingSeconds > 0;
+
+  return (
+    <>
+      <Chip
+        label={hasTimer ? duration : t('sleepTimer.button')}
+        aria-label={hasTimer ? t('sleepTimer.buttonWithTime', { duration }) : t('sleepTimer.title')}
+        icon="timer-sand"
+        isSelected={hasTimer}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <TimerSheet isVisible={isSheetVisible} hasTimer={hasTimer} onClose={() => setIsSheetVisible(false)} />
+    </>
+  );
+}
