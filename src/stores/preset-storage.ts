@@ -29,7 +29,7 @@ export async function readPresets(storage: KeyValueStorage): Promise<StoredPrese
   return {
     presets: results
       .flatMap((result) => (result.ok ? [result.value] : []))
-      .sort((first, second) => compareDesc(first.updatedAt, second.updatedAt)),
+      .sort((first, second) => compareDesc(first.createdAt, second.createdAt)),
     unreadableIds: ids.filter((_, index) => !results[index]?.ok),
   };
 }

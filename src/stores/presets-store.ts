@@ -12,7 +12,7 @@ export type PresetResult<Value = Preset> = Result<Value, PresetFailure>;
 const STORAGE_FAILURE: PresetResult<never> = { ok: false, error: 'storageFailed' };
 
 /**
- * The user's presets, most recently changed first.
+ * The user's presets, newest first.
  * The state changes only after storage has accepted the write, and no method rejects.
  */
 export interface PresetsState extends StoredPresets {
@@ -56,12 +56,6 @@ export function createPresetsStore(storage: KeyValueStorage, createUuid: () => s
       }).catch(() => STORAGE_FAILURE);
     }
 
-    async function storePreset(preset: Preset): Promise<PresetResult> {
-      await writePreset(storage, preset);
-      set({ presets: [preset, ...get().presets.filter(({ id }) => id !== preset.id)] });
-      return { ok: true, value: preset };
-    }
-
     return {
       presets: [],
       unreadableIds: [],
@@ -75,14 +69,20 @@ export function createPresetsStore(storage: KeyValueStorage, createUuid: () => s
           const takenNames = get().presets.map((preset) => preset.name);
           if (takenNames.length >= MAX_PRESET_COUNT) return { ok: false, error: 'limitReached' };
           const uniqueName = createUniqueName(name, takenNames);
-          return storePreset({ id: createUuid(), name: uniqueName, createdAt, updatedAt, nodes, music, space, eq });
+          const preset = { id: createUuid(), name: uniqueName, createdAt, updatedAt, nodes, music, space, eq };
+          await writePreset(storage, preset);
+          set({ presets: [preset, ...get().presets] });
+          return { ok: true, value: preset };
         }),
 
       updatePreset: (presetId, changes) =>
         enqueueWrite(async () => {
           const preset = get().presets.find(({ id }) => id === presetId);
           if (!preset) return STORAGE_FAILURE;
-          return storePreset({ ...preset, ...changes, updatedAt: new Date().toISOString() });
+          const updatedPreset = { ...preset, ...changes, updatedAt: new Date().toISOString() };
+          await writePreset(storage, updatedPreset);
+          set({ presets: get().presets.map((other) => (other === preset ? updatedPreset : other)) });
+          return { ok: true, value: updatedPreset };
         }),
 
       deletePreset: (presetId) =>
