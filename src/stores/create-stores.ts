@@ -4,13 +4,17 @@ import type { Services } from '@/services/services';
 import { createMixStore, type MixState } from './mix-store';
 import { createOutputStore, type OutputState } from './output-store';
 import { createStoreStorage, type PersistedStore } from './persistence';
+import { createPlaybackStore, type PlaybackStore } from './playback-store';
 import { createPrefsStore, type PrefsState } from './prefs-store';
+import { createPresetsStore, type PresetsState } from './presets-store';
 import { createToastStore, type ToastState } from './toast-store';
 
 export interface Stores {
   mix: PersistedStore<MixState>;
   output: PersistedStore<OutputState>;
+  playback: PlaybackStore;
   prefs: PersistedStore<PrefsState>;
+  presets: StoreApi<PresetsState>;
   toast: StoreApi<ToastState>;
 }
 
@@ -22,16 +26,14 @@ export function createStores(services: Services, t: TFunction): Stores {
   return {
     mix: createMixStore(storage, services.createUuid),
     output: createOutputStore(storage),
+    playback: createPlaybackStore(storage),
     prefs: createPrefsStore(storage),
+    presets: createPresetsStore(services.storage, services.createUuid),
     toast,
   };
 }
 
-/** Reads every persisted store. A store whose value is missing or unreadable keeps its defaults. */
-export async function loadStores(stores: Stores): Promise<void> {
-  await Promise.all([
-    stores.mix.persist.rehydrate(),
-    stores.output.persist.rehydrate(),
-    stores.prefs.persist.rehydrate(),
-  ]);
+/** Reads the stores that the first screen needs. A store whose value is missing or unreadable keeps its defaults. */
+export async function loadStores({ mix, output, playback, prefs }: Stores): Promise<void> {
+  await Promise.all([mix, output, playback, prefs].map((store) => store.persist.rehydrate()));
 }

@@ -32,6 +32,11 @@ export interface MixState extends WorkingMix {
   undoChange(): void;
 }
 
+/** Returns the defaults for a removed node, whose component's selectors run once more before it unmounts. */
+export function getNodeSettings(state: WorkingMix, nodeId: string): NodeSettings {
+  return state.mix.nodes.find((node) => node.id === nodeId) ?? DEFAULT_NODE_SETTINGS;
+}
+
 function assignOrder(nodes: SoundNode[]): SoundNode[] {
   return nodes.map((node, order) => ({ ...node, order }));
 }

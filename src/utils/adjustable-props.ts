@@ -10,18 +10,31 @@ type AdjustableProps = Pick<
   | 'onAccessibilityAction'
 >;
 
+export interface ScreenReaderAction {
+  name: string;
+  /** Required for any action that the system does not name itself. */
+  label?: string;
+  onAction(): void;
+}
+
 /** Returns the props that let a screen reader step a value. `onStep` receives 1 for up and -1 for down. */
 export function getAdjustableProps(
   label: string,
   valueText: string,
   onStep: (direction: 1 | -1) => void,
+  customActions: ScreenReaderAction[] = [],
 ): AdjustableProps {
+  const actions: ScreenReaderAction[] = [
+    { name: 'increment', onAction: () => onStep(1) },
+    { name: 'decrement', onAction: () => onStep(-1) },
+    ...customActions,
+  ];
   return {
     accessible: true,
     accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuetext': valueText,
-    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
-    onAccessibilityAction: (event) => onStep(event.nativeEvent.actionName === 'increment' ? 1 : -1),
+    accessibilityActions: actions.map(({ onAction: _onAction, ...action }) => action),
+    onAccessibilityAction: (event) => actions.find(({ name }) => name === event.nativeEvent.actionName)?.onAction(),
   };
 }

@@ -1,7 +1,2 @@
-import { useTranslation } from 'react-i18next';
-import { ScrollScreen } from '@/components/layout/scroll-screen';
-
-export default function Route() {
-  const { t } = useTranslation();
-  return <ScrollScreen title={t('tabs.settings')}>{null}</ScrollScreen>;
-}
+export { ErrorBoundary } from '@/components/layout/error-boundary';
+export { SettingsScreen as default } from '@/components/settings/settings-screen';

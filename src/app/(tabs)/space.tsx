@@ -1,7 +1,2 @@
-import { useTranslation } from 'react-i18next';
-import { ScrollScreen } from '@/components/layout/scroll-screen';
-
-export default function Route() {
-  const { t } = useTranslation();
-  return <ScrollScreen title={t('tabs.space')}>{null}</ScrollScreen>;
-}
+export { ErrorBoundary } from '@/components/layout/error-boundary';
+export { SpaceScreen as default } from '@/components/space/space-screen';

@@ -19,7 +19,9 @@ export function RootNavigator(): ReactNode {
       <NavigationThemeProvider value={navigationTheme}>
         <WindowRoot>
           <Stack screenOptions={{ headerShown: false, animation: 'slide_from_bottom' }}>
-            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+            <Stack.Screen name="tour" options={{ animation: 'fade' }} />
+            <Stack.Screen name="visualizer" options={{ animation: 'fade' }} />
           </Stack>
           <AppEffects />
         </WindowRoot>

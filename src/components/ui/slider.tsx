@@ -18,11 +18,21 @@ export interface SliderProps {
   valueText: string;
   range?: { minimum: number; maximum: number };
   step?: number;
+  /** For a value that means a physical side, such as balance. */
+  isAlwaysLeftToRight?: boolean;
   onChange(value: number): void;
 }
 
 /** A slider without a visible label. One drag is one undo step. */
-export function Slider({ label, value, valueText, range = UNIT_RANGE, step = 0.01, onChange }: SliderProps): ReactNode {
+export function Slider({
+  label,
+  value,
+  valueText,
+  range = UNIT_RANGE,
+  step = 0.01,
+  isAlwaysLeftToRight = false,
+  onChange,
+}: SliderProps): ReactNode {
   const { colors, scheme } = useTheme();
   const { direction } = useLanguage();
   const mixStore = useRuntime().stores.mix;
@@ -60,7 +70,7 @@ export function Slider({ label, value, valueText, range = UNIT_RANGE, step = 0.0
           minimumValue={range.minimum}
           maximumValue={range.maximum}
           step={step}
-          inverted={direction === 'rtl'}
+          inverted={direction === 'rtl' && !isAlwaysLeftToRight}
           tapToSeek
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.track}

@@ -1,0 +1,60 @@
+import { EQUALIZER_BAND_COUNT, SPECTRUM_BAND_COUNT, SPECTRUM_MAX_HZ, SPECTRUM_MIN_HZ } from '@synth/constants';
+import { interpolateExponential } from '@synth/dsp/math';
+import { EQUALIZER_BAND_FREQUENCIES_HZ, getEqualizerResponseDb } from '@synth/output/equalizer-design';
+import { HIGH_CUT_HZ_RANGE, LOW_CUT_HZ_RANGE } from '@synth/ranges';
+import { interpolate } from 'react-native-reanimated';
+import type { EqualizerSettings } from '@/models/equalizer-settings';
+import type { CurvePoint } from '@/utils/curve-path';
+
+export const GRAPH_HEIGHT = 168;
+export const POINTS_PER_DB = 5.5;
+const OUTPUT_SAMPLE_RATE = 48000;
+const RESPONSE_POINT_COUNT = 96;
+
+// The axis is logarithmic between neighboring bands, which stand at the centers of equal columns.
+const AXIS_LOG_FREQUENCIES = [
+  LOW_CUT_HZ_RANGE.minimum,
+  ...EQUALIZER_BAND_FREQUENCIES_HZ,
+  HIGH_CUT_HZ_RANGE.maximum,
+].map(Math.log);
+const AXIS_FRACTIONS = [0, ...EQUALIZER_BAND_FREQUENCIES_HZ.map((_, index) => (index + 0.5) / EQUALIZER_BAND_COUNT), 1];
+
+function getAxisFraction(frequencyHz: number): number {
+  return interpolate(Math.log(frequencyHz), AXIS_LOG_FREQUENCIES, AXIS_FRACTIONS);
+}
+
+function createLogarithmicSeries(first: number, last: number, count: number): number[] {
+  return Array.from({ length: count }, (_, index) => interpolateExponential(first, last, index / (count - 1)));
+}
+
+const RESPONSE_FREQUENCIES_HZ = createLogarithmicSeries(
+  LOW_CUT_HZ_RANGE.minimum,
+  HIGH_CUT_HZ_RANGE.maximum,
+  RESPONSE_POINT_COUNT,
+);
+
+/** The position from 0 to 1 of each spectrum band on the frequency axis. */
+export const SPECTRUM_AXIS_FRACTIONS = createLogarithmicSeries(
+  SPECTRUM_MIN_HZ,
+  SPECTRUM_MAX_HZ,
+  SPECTRUM_BAND_COUNT,
+).map(getAxisFraction);
+
+export function getGainY(gainDb: number): number {
+  return GRAPH_HEIGHT / 2 - gainDb * POINTS_PER_DB;
+}
+
+/** Returns the response of the synthesizer's own filters, cuts included, in graph coordinates. */
+export function getResponsePoints({ eqGainsDb, lowCutHz, highCutHz }: EqualizerSettings, width: number): CurvePoint[] {
+  const responseDb = getEqualizerResponseDb(
+    eqGainsDb,
+    lowCutHz,
+    highCutHz,
+    RESPONSE_FREQUENCIES_HZ,
+    OUTPUT_SAMPLE_RATE,
+  );
+  return RESPONSE_FREQUENCIES_HZ.map((frequencyHz, index) => ({
+    x: getAxisFraction(frequencyHz) * width,
+    y: getGainY(responseDb[index] ?? 0),
+  }));
+}
