@@ -1,5 +1,6 @@
 import { ChordKind, FeelKind, IntervalsKind, MusicVoiceKind } from '../kinds';
 import { Parameter } from '../parameter-layout';
+import { decodeEnum, decodeFlag } from '../parameter-values';
 import {
   ALIVE_RANGE,
   CYCLE_SECONDS_RANGE,
@@ -8,11 +9,6 @@ import {
   TUNING_HZ_RANGE,
   VIBRATO_RANGE,
 } from '../ranges';
-
-/** Returns the first member for NaN and for a `value` outside the enum. */
-function decodeKind(value: number, lastKind: i32): i32 {
-  return value >= 0 && value <= (lastKind as number) ? (Math.floor(value) as i32) : 0;
-}
 
 /** The music's part of the parameter buffer, clamped. */
 export class MusicControls {
@@ -32,12 +28,12 @@ export class MusicControls {
   width: number = MUSIC_WIDTH_RANGE.defaultValue;
 
   applyParameters(parameters: Float64Array): void {
-    const isOn: boolean = parameters[Parameter.MusicOn] === 1;
+    const isOn: boolean = decodeFlag(parameters[Parameter.MusicOn]);
     const key: i32 = Math.round(KEY_RANGE.clampValue(parameters[Parameter.MusicKey])) as i32;
-    const feel: FeelKind = decodeKind(parameters[Parameter.MusicFeel], FeelKind.Bowl);
-    const chord: ChordKind = decodeKind(parameters[Parameter.MusicChord], ChordKind.MinorNinth);
-    const voice: MusicVoiceKind = decodeKind(parameters[Parameter.MusicVoice], MusicVoiceKind.Bowl);
-    const intervals: IntervalsKind = decodeKind(parameters[Parameter.MusicIntervals], IntervalsKind.Equal);
+    const feel: FeelKind = decodeEnum(parameters[Parameter.MusicFeel], FeelKind.Bowl);
+    const chord: ChordKind = decodeEnum(parameters[Parameter.MusicChord], ChordKind.MinorNinth);
+    const voice: MusicVoiceKind = decodeEnum(parameters[Parameter.MusicVoice], MusicVoiceKind.Bowl);
+    const intervals: IntervalsKind = decodeEnum(parameters[Parameter.MusicIntervals], IntervalsKind.Equal);
     const hasSameHarmony: boolean = key === this.key && chord === this.chord && intervals === this.intervals;
     const hasSameTimbre: boolean = feel === this.feel && voice === this.voice;
     if (isOn !== this.isOn || !hasSameHarmony || !hasSameTimbre) this.needsRestart = true;

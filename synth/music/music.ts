@@ -37,6 +37,15 @@ export class Music {
     this.controls.applyParameters(parameters);
   }
 
+  /** Call when playback starts from silence. Drops the notes of settings that changed during the pause. */
+  jumpToTargets(): void {
+    this.modulation.advanceTick(this.controls, false);
+    if (!this.controls.needsRestart && this.controls.isOn) return;
+    this.sequencer.pool.stopNotes();
+    this.isSounding = false;
+    this.remainingTickBlockCount = 0;
+  }
+
   /** Overwrites one block of `left` and `right`. Returns false, leaving them unchanged, while the music is silent. */
   renderBlock(left: Float64Array, right: Float64Array): boolean {
     if (!this.controls.isOn && !this.isSounding) return false;

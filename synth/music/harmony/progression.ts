@@ -2,6 +2,7 @@ import { Random } from '../../dsp/random';
 import { ChordKind, IntervalsKind } from '../../kinds';
 import { getFeel } from '../feels';
 import { MusicControls } from '../music-controls';
+import { WeightedSelection } from '../weighted-selection';
 import { Chord } from './chord';
 import { ChordShape, findChordShape } from './chord-shapes';
 import { hasInterval, MINOR_THIRD, OCTAVE, wrapToOctave } from './intervals';
@@ -15,12 +16,12 @@ const PREVIOUS_ROOT_WEIGHT: number = 0.4;
 /** A weighted random walk over the chords of one kind that fit the key's scale. */
 export class Progression {
   readonly chord: Chord = new Chord();
-  private readonly random: Random;
+  private readonly selection: WeightedSelection;
   private kind: ChordKind = ChordKind.Fifth;
   private previousRootInterval: i32 = 0;
 
   constructor(random: Random) {
-    this.random = random;
+    this.selection = new WeightedSelection(random);
   }
 
   moveToTonic(controls: MusicControls): void {
@@ -34,15 +35,11 @@ export class Progression {
   }
 
   moveToNextChord(): void {
-    let selectedRootInterval: i32 = 0;
-    let totalWeight: number = 0;
-    // Weighted reservoir sampling.
+    this.selection.clearCandidates();
     for (let rootInterval: i32 = 0; rootInterval < OCTAVE; rootInterval++) {
-      const weight: number = this.getRootWeight(rootInterval);
-      totalWeight += weight;
-      if (this.random.nextUnit() * totalWeight < weight) selectedRootInterval = rootInterval;
+      this.selection.addCandidate(rootInterval, this.getRootWeight(rootInterval));
     }
-    this.moveToRoot(selectedRootInterval);
+    this.moveToRoot(this.selection.value);
   }
 
   private getRootWeight(rootInterval: i32): number {

@@ -52,6 +52,10 @@ export class NotePool {
     }
   }
 
+  stopNotes(): void {
+    for (let index: i32 = 0; index < MAX_NOTE_COUNT; index++) this.notes[index].stopEnvelope();
+  }
+
   advanceEnvelopes(elapsedSeconds: number): void {
     for (let index: i32 = 0; index < MAX_NOTE_COUNT; index++) this.notes[index].advanceEnvelope(elapsedSeconds);
   }

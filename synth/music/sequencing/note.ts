@@ -27,6 +27,7 @@ export class Note {
   isStarting: boolean = false;
   /** Strength from 0 to 1 of a mallet strike in this tick. */
   strikeVelocity: number = 0;
+  isRubbed: boolean = false;
   private stage: EnvelopeStage = EnvelopeStage.Idle;
   private position: number = 0;
   private attackSeconds: number = 1;
@@ -54,7 +55,9 @@ export class Note {
     this.stage = EnvelopeStage.Held;
     this.attackSeconds = attackSeconds;
     this.releaseSeconds = releaseSeconds;
+    this.position = 0;
     this.isStarting = true;
+    this.isRubbed = false;
   }
 
   /** Starts the release, or shortens it to `releaseSeconds`. */
@@ -62,6 +65,10 @@ export class Note {
     if (!this.isSounding()) return;
     this.stage = EnvelopeStage.Releasing;
     this.releaseSeconds = Math.min(this.releaseSeconds, releaseSeconds);
+  }
+
+  stopEnvelope(): void {
+    this.stage = EnvelopeStage.Idle;
   }
 
   advanceEnvelope(elapsedSeconds: number): void {

@@ -1,6 +1,7 @@
 import { Random } from '../../dsp/random';
 import { Chord } from '../harmony/chord';
 import { getPitchDistance } from '../harmony/intervals';
+import { NO_SELECTION, WeightedSelection } from '../weighted-selection';
 import { NoteRole } from './note';
 import { NotePool } from './note-pool';
 
@@ -47,22 +48,22 @@ export const CHIME_STYLE: OrnamentStyle = {
   minimumGapSeconds: 8.1,
 };
 
-const NO_PITCH: i32 = -1;
-
 /** Plays a line of single notes over the chord at random times, preferring small steps. */
 export class OrnamentSequencer {
   private readonly style: OrnamentStyle;
   private readonly chord: Chord;
   private readonly pool: NotePool;
   private readonly random: Random;
+  private readonly selection: WeightedSelection;
   private secondsSinceNote: number = Infinity;
-  private previousPitch: i32 = NO_PITCH;
+  private previousPitch: i32 = NO_SELECTION;
 
   constructor(style: OrnamentStyle, chord: Chord, pool: NotePool, random: Random) {
     this.style = style;
     this.chord = chord;
     this.pool = pool;
     this.random = random;
+    this.selection = new WeightedSelection(random);
   }
 
   /** `rateHz` is the rate of the Poisson process; at 0 no note starts. */
@@ -71,23 +72,19 @@ export class OrnamentSequencer {
     this.secondsSinceNote += elapsedSeconds;
     if (this.secondsSinceNote < style.minimumGapSeconds || this.random.nextUnit() >= rateHz * elapsedSeconds) return;
     const pitch: i32 = this.selectPitch(lowestPadPitch + style.lowestInterval, lowestPadPitch + style.highestInterval);
-    if (pitch === NO_PITCH || !this.pool.startNote(style.role, pitch, style.attackSeconds, style.releaseSeconds))
+    if (pitch === NO_SELECTION || !this.pool.startNote(style.role, pitch, style.attackSeconds, style.releaseSeconds))
       return;
     this.secondsSinceNote = 0;
     this.previousPitch = pitch;
   }
 
   private selectPitch(lowestPitch: i32, highestPitch: i32): i32 {
-    let selectedPitch: i32 = NO_PITCH;
-    let totalWeight: number = 0;
-    // Weighted reservoir sampling.
+    this.selection.clearCandidates();
     for (let pitch: i32 = lowestPitch; pitch <= highestPitch; pitch++) {
       if (!this.isPitchAvailable(pitch)) continue;
-      const weight: number = 1 / (getPitchDistance(pitch, this.previousPitch) as number);
-      totalWeight += weight;
-      if (this.random.nextUnit() * totalWeight < weight) selectedPitch = pitch;
+      this.selection.addCandidate(pitch, 1 / (getPitchDistance(pitch, this.previousPitch) as number));
     }
-    return selectedPitch;
+    return this.selection.value;
   }
 
   private isPitchAvailable(pitch: i32): boolean {

@@ -5,9 +5,9 @@ import { Chord } from '../harmony/chord';
 import { Progression } from '../harmony/progression';
 import { MusicControls } from '../music-controls';
 import { ChordSequencer } from './chord-sequencer';
+import { MalletSequencer } from './mallet-sequencer';
 import { NotePool } from './note-pool';
 import { CHIME_STYLE, HARMONIC_STYLE, MELODY_STYLE, OrnamentSequencer } from './ornament-sequencer';
-import { StrikeSequencer } from './strike-sequencer';
 
 /** A chord lasts `cycleSeconds`, varied by up to this fraction. */
 const CYCLE_JITTER: number = 0.12;
@@ -23,7 +23,7 @@ export class Sequencer {
   private readonly random: Random;
   private readonly progression: Progression;
   private readonly chordNotes: ChordSequencer;
-  private readonly strikes: StrikeSequencer;
+  private readonly mallet: MalletSequencer;
   private readonly melody: OrnamentSequencer;
   private readonly harmonics: OrnamentSequencer;
   private readonly chimes: OrnamentSequencer;
@@ -40,7 +40,7 @@ export class Sequencer {
     this.random = random;
     this.progression = progression;
     this.chordNotes = new ChordSequencer(controls, chord, pool, random);
-    this.strikes = new StrikeSequencer(pool, random.createStream());
+    this.mallet = new MalletSequencer(pool, random.createStream());
     this.melody = new OrnamentSequencer(MELODY_STYLE, chord, pool, random.createStream());
     this.harmonics = new OrnamentSequencer(HARMONIC_STYLE, chord, pool, random.createStream());
     this.chimes = new OrnamentSequencer(CHIME_STYLE, chord, pool, random.createStream());
@@ -59,7 +59,7 @@ export class Sequencer {
     this.remainingCycles = 1;
     this.progression.moveToTonic(this.controls);
     this.chordNotes.startTransition(true);
-    this.strikes.scheduleFirstStrike();
+    this.mallet.scheduleFirstStrike();
   }
 
   private advanceChord(elapsedSeconds: number): void {
@@ -74,7 +74,7 @@ export class Sequencer {
 
   private advanceOrnaments(elapsedSeconds: number): void {
     const isPad: boolean = this.controls.voice === MusicVoiceKind.Pad;
-    if (!isPad) this.strikes.advanceTime(elapsedSeconds);
+    if (!isPad) this.mallet.advanceTime(elapsedSeconds);
     // A new ornament could be dissonant with a pending chord note and delay it further.
     if (this.chordNotes.hasPendingNotes()) return;
     const alive: number = this.controls.alive;

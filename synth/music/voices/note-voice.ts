@@ -40,7 +40,7 @@ export class NoteVoice {
       if (note.isStarting) this.bowl.startNote(note, fundamentalHz, chord, modulation);
       this.bowl.addPartials(note, fundamentalHz, modulation, mixer);
     } else {
-      if (note.isStarting) this.pad.startNote(note);
+      if (note.isStarting) this.pad.startNote(note, fundamentalHz);
       this.pad.addPartials(note, fundamentalHz, modulation, mixer);
     }
   }

@@ -23,7 +23,8 @@ const UPPER_SWELL_DEPTH: number = 0.55;
 const PARTIAL_DRIFT_SECONDS: number = 3;
 const PARTIAL_DRIFT_DEPTH: number = 0.6;
 
-// These keep the fundamental's instantaneous frequency within 2 cents.
+const FREQUENCY_FRACTION_PER_CENT: number = Math.LN2 / 1200;
+// These two keep the fundamental's instantaneous frequency within 2 cents.
 const FUNDAMENTAL_DETUNE_CENTS: number = 3;
 const FUNDAMENTAL_BEAT_DEPTH: number = 0.33;
 const MIN_CHORUS_CENTS: number = 3;
@@ -60,7 +61,7 @@ export class PadVoice {
     }
   }
 
-  startNote(note: Note): void {
+  startNote(note: Note, fundamentalHz: number): void {
     this.partialCount = PAD_PARTIAL_COUNT;
     if (note.role === NoteRole.Melody) this.partialCount = MELODY_PARTIAL_COUNT;
     if (note.role === NoteRole.Harmonic) this.partialCount = 1;
@@ -68,13 +69,14 @@ export class PadVoice {
       const partial: PadPartial = this.partials[index];
       const isEven: boolean = HARMONIC_NUMBERS[index] % 2 === 0;
       partial.baseGain = HARMONIC_GAINS[index] * (isEven ? getFeel(note.feel).evenHarmonicGain : 1);
+      const hzPerCent: number = fundamentalHz * partial.harmonicNumber * FREQUENCY_FRACTION_PER_CENT;
       if (index > 0) {
         const detuneCents: number = this.random.nextInRange(MIN_CHORUS_CENTS, MAX_CHORUS_CENTS);
-        partial.pair.startBeating(note.isPannedLeft !== isEven, detuneCents, CHORUS_BEAT_DEPTH);
+        partial.pair.startBeating(note.isPannedLeft !== isEven, detuneCents * hzPerCent, CHORUS_BEAT_DEPTH);
       } else if (note.role === NoteRole.Bass) {
         partial.pair.startCentered();
       } else {
-        partial.pair.startBeating(note.isPannedLeft, FUNDAMENTAL_DETUNE_CENTS, FUNDAMENTAL_BEAT_DEPTH);
+        partial.pair.startBeating(note.isPannedLeft, FUNDAMENTAL_DETUNE_CENTS * hzPerCent, FUNDAMENTAL_BEAT_DEPTH);
       }
     }
   }

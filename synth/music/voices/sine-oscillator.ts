@@ -19,7 +19,9 @@ export class SineOscillator {
     this.gain = gain;
   }
 
-  setPhase(phaseRadians: number): void {
+  /** Sets the phase and makes the next gain ramp start from silence. */
+  resetState(phaseRadians: number): void {
+    this.targetGain = 0;
     this.latestSample = Math.sin(phaseRadians);
     this.previousSample = Math.sin(phaseRadians - this.angularFrequency);
   }
