@@ -37,3 +37,16 @@ export const DEFAULT_MUSIC_SETTINGS: MusicSettings = {
   vibrato: ranges.VIBRATO_RANGE.defaultValue,
   width: ranges.MUSIC_WIDTH_RANGE.defaultValue,
 };
+
+const FEEL_DEFAULTS: Record<Feel, Pick<MusicSettings, 'chord' | 'voice'>> = {
+  warm: { chord: 'triad', voice: 'pad' },
+  bright: { chord: 'ninth', voice: 'pad' },
+  dark: { chord: 'minorNinth', voice: 'pad' },
+  open: { chord: 'sus', voice: 'pad' },
+  bowl: { chord: 'fifth', voice: 'bowl' },
+};
+
+/** Returns the changes that choosing `feel` makes: the feel with its default chord and voice. */
+export function getFeelSettings(feel: Feel): Pick<MusicSettings, 'feel' | 'chord' | 'voice'> {
+  return { feel, ...FEEL_DEFAULTS[feel] };
+}

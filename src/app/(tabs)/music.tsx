@@ -1,7 +1,2 @@
-import { useTranslation } from 'react-i18next';
-import { ScrollScreen } from '@/components/layout/scroll-screen';
-
-export default function Route() {
-  const { t } = useTranslation();
-  return <ScrollScreen title={t('tabs.music')}>{null}</ScrollScreen>;
-}
+export { ErrorBoundary } from '@/components/layout/error-boundary';
+export { MusicScreen as default } from '@/components/music/music-screen';
