@@ -1,20 +1,27 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { AppProviders } from '@/providers/app-providers';
 import { startRuntime } from './start-runtime';
 
+const PHONE_SIZE = { width: 390, height: 844 };
+
 /** Renders the app's routes on `runtime`. Switches Jest to fake timers. */
-export function renderRuntime(runtime, initialUrl = '/') {
+export function renderRuntime(runtime, initialUrl = '/', windowSize = PHONE_SIZE) {
+  Dimensions.set({ window: { scale: 3, fontScale: 1, ...windowSize } });
   const wrapper = ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>;
   return renderRouter('./src/app', { initialUrl, wrapper });
 }
 
 /** Renders the app at `initialUrl` for a user who has seen the tour. `prepareState` receives the runtime first. */
-export async function renderApp(initialUrl = '/', { services = {}, prepareState = undefined } = {}) {
+export async function renderApp(
+  initialUrl = '/',
+  { services = {}, prepareState = undefined, windowSize = PHONE_SIZE } = {},
+) {
   const runtime = await startRuntime(services);
   runtime.stores.prefs.getState().updatePrefs({ tourDone: true });
   await prepareState?.(runtime);
-  const { getPathname } = await renderRuntime(runtime, initialUrl);
+  const { getPathname } = await renderRuntime(runtime, initialUrl, windowSize);
   return { ...runtime, getPathname };
 }
 
