@@ -2,26 +2,29 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createHostEngine } from '@/services/engine/host-engine';
+import { devicePermissions } from '@/services/permissions/device-permissions';
 import type { Services } from '@/services/services';
 import { deviceSystem } from '@/services/system/device-system';
-import { FakeOrientation } from '../test/fakes/fake-orientation';
-import { BrowserAudioHost } from './audio/browser-audio-host';
 import { browserFiles } from './browser-files';
+import type { SimulatedDevice } from './simulator/simulated-device';
 import { SimulatorRoutePicker } from './simulator/simulator-route-picker';
 
-export function createDevServices(): Services {
+export function createBrowserServices({ audioHost, orientation, appState }: SimulatedDevice): Services {
   return {
+    engine: createHostEngine(audioHost),
+    RoutePicker: SimulatorRoutePicker,
     storage: AsyncStorage,
     secureStorage: AsyncStorage,
-    orientation: new FakeOrientation(),
-    // A page cannot override the browser's color scheme.
+    files: browserFiles,
+    permissions: devicePermissions,
+    orientation,
     system: {
       ...deviceSystem,
+      isForeground: () => appState.isForeground(),
+      onForegroundChange: (listener) => appState.onForegroundChange(listener),
+      // A page cannot override the browser's color scheme.
       setAppearance: (_appearance, backgroundColor) => setBackgroundColorAsync(backgroundColor),
     },
-    engine: createHostEngine(new BrowserAudioHost()),
-    RoutePicker: SimulatorRoutePicker,
-    files: browserFiles,
     createUuid: randomUUID,
   };
 }

@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+import { AppRoot } from '@/app-root';
+import { AppProviders } from '@/providers/app-providers';
+import { createRuntime } from '@/runtime';
+import { createBrowserServices } from './create-browser-services';
+import { DeviceSimulator } from './simulator/device-simulator';
+import { createSimulatedDevice } from './simulator/simulated-device';
+
+const device = createSimulatedDevice();
+const runtime = createRuntime(createBrowserServices(device));
+const hasSimulator = new URLSearchParams(location.search).get('simulator') !== 'off';
+
+// Browser tests and the debugger console reach the app's state and the stand-ins through this global.
+Object.assign(globalThis, { lullglass: { runtime, ...device } });
+
+registerRootComponent(() => (
+  <>
+    <AppRoot runtime={runtime} />
+    {hasSimulator && (
+      <AppProviders runtime={runtime}>
+        <DeviceSimulator device={device} />
+      </AppProviders>
+    )}
+  </>
+));
