@@ -10,12 +10,14 @@ export function usePlayPreset(): (entry: PresetEntry) => void {
 
   function loadPreset({ id, name, mix }: PresetEntry): void {
     const replacedMix = stores.mix.getState().mix;
+    const wasHeadTracked = stores.output.getState().mode === 'headTracked';
     stores.mix.getState().loadMix(mix, { presetId: id, name });
     const undoEntry = stores.mix.getState().undoStack.at(-1);
 
     // Edits made while the toast is visible lie above the load on the undo stack.
     function undoLoad(): void {
       while (stores.mix.getState().undoStack.some((entry) => entry === undoEntry)) stores.mix.getState().undoChange();
+      playback.applyPresetHeadTracking(wasHeadTracked);
     }
 
     if (!isMixEmpty(replacedMix)) {

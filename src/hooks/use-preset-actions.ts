@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { Mix } from '@/models/mix';
 import { createPresetContent, MAX_PRESET_COUNT, type PresetContent } from '@/models/preset';
 import { useRuntime } from '@/providers/runtime-context';
 import type { PresetFailure, PresetResult } from '@/stores/presets-store';
@@ -19,6 +20,12 @@ export function usePresetActions(): PresetActions {
   const { t } = useTranslation();
   const { stores } = useRuntime();
 
+  function getWorkingMix(): Mix {
+    const { mix } = stores.mix.getState();
+    // The output mode holds the live value of head tracking.
+    return { ...mix, space: { ...mix.space, headTracking: stores.output.getState().mode === 'headTracked' } };
+  }
+
   function reportFailure(failure: PresetFailure): void {
     const message = t(`presets.${failure}`, { maximum: MAX_PRESET_COUNT });
     stores.toast.getState().showToast({ message, detail: t(`presets.${failure}Hint`), tone: 'error' });
@@ -32,13 +39,13 @@ export function usePresetActions(): PresetActions {
 
   return {
     async saveWorkingMix(name) {
-      const result = await stores.presets.getState().addPreset(createPresetContent(name, stores.mix.getState().mix));
+      const result = await stores.presets.getState().addPreset(createPresetContent(name, getWorkingMix()));
       if (result.ok) stores.mix.getState().markSaved({ presetId: result.value.id, name: result.value.name });
       return reportResult(result, 'presets.saved');
     },
 
     async updatePreset(presetId) {
-      const result = await stores.presets.getState().updatePreset(presetId, stores.mix.getState().mix);
+      const result = await stores.presets.getState().updatePreset(presetId, getWorkingMix());
       if (result.ok) stores.mix.getState().markSaved({ presetId, name: result.value.name });
       return reportResult(result, 'presets.updated');
     },

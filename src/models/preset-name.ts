@@ -1,7 +1,6 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import * as v from 'valibot';
 import type { Result } from '@/utils/result';
-
-const splitGraphemes = (text: string): string[] => [...text];
 
 export const MAX_PRESET_NAME_LENGTH = 40;
 

@@ -27,7 +27,7 @@ export function PresetNameInput({ field, onSubmit }: PresetNameInputProps): Reac
       submitBehavior="submit"
       accessory={
         <AppText aria-hidden variant="caption" tone={field.error ? 'danger' : 'muted'} className="pe-3">
-          {formatNumber(countCharacters(field.text))}/{formatNumber(MAX_PRESET_NAME_LENGTH)}
+          {`${formatNumber(countCharacters(field.text))}/${formatNumber(MAX_PRESET_NAME_LENGTH)}`}
         </AppText>
       }
       onChangeText={field.setText}

@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { FakeFiles } from '../fakes/fake-files';
+import streamFile from '../fixtures/presets/stream.noisepreset.json';
+import { addPreset, getPresetNames } from '../support/presets';
+import { pressControl, renderApp, renderRuntime } from '../support/render-app';
+import { startRuntime } from '../support/start-runtime';
+
+const STREAM_JSON = JSON.stringify(streamFile);
+
+async function importText(app, text) {
+  app.services.files.setPickedText(text);
+  await pressControl('button', 'Import');
+}
+
+test('check 8: a shared preset imports on a clean install and plays when tapped', async () => {
+  const sender = await renderApp('/presets', { prepareState: (runtime) => addPreset(runtime, 'Stream') });
+  await pressControl('button', 'Options for Stream');
+  await pressControl('button', 'Share as file');
+  const [{ fileName, json }] = sender.services.files.sharedFiles;
+  expect(fileName).toBe('Stream.noisepreset.json');
+  expect(JSON.parse(json)).toMatchObject({ format: 'noisepreset', version: 1, name: 'Stream' });
+  await screen.unmount();
+
+  const receiver = await renderApp('/presets');
+  await importText(receiver, json);
+  expect(receiver.services.engine.isRunning).toBe(false);
+  await pressControl('button', 'Stream');
+  expect(receiver.services.engine.isRunning).toBe(true);
+  expect(receiver.stores.mix.getState().mix.nodes).toMatchObject([{ env: 'water' }, { motion: 'breathe' }]);
+});
+
+test.each([
+  [STREAM_JSON.slice(0, 300), "It's damaged, or it isn't UTF-8 JSON text."],
+  [STREAM_JSON.replace('"version":1', '"version":2'), 'It needs a newer version of Lullglass.'],
+  [STREAM_JSON.replace('water', 'lava'), 'The field “nodes[0].env” has an invalid value.'],
+])('check 9: corrupted file %# shows the error and creates no preset', async (text, expectedCause) => {
+  const app = await renderApp('/presets');
+  await importText(app, text);
+  expect(screen.getByText("This file isn't a valid preset.")).toBeOnTheScreen();
+  expect(screen.getByText(expectedCause)).toBeOnTheScreen();
+  expect(getPresetNames(app)).toEqual([]);
+});
+
+describe('a file that another app opens', () => {
+  const IOS_URI = 'file:///Documents/Inbox/Rain%20+%20wind%20%231.json';
+  const ANDROID_URI = 'content://documents/document/primary%3ADownload%2FStream.json?account=1&part=2';
+
+  function createFiles(uri, text) {
+    const files = new FakeFiles();
+    files.textByUri.set(uri, text);
+    return files;
+  }
+
+  test.each([IOS_URI, ANDROID_URI])('is imported from %s without playing', async (uri) => {
+    const app = await renderApp(uri, { services: { files: createFiles(uri, STREAM_JSON) } });
+    await pressControl('button', 'Add to my presets');
+    expect(app.getPathname()).toBe('/presets');
+    expect(screen.getByRole('button', { name: 'Stream' })).toBeOnTheScreen();
+    expect(app.services.engine.isRunning).toBe(false);
+  });
+
+  test('is imported on first launch, before the tour', async () => {
+    const runtime = await startRuntime({ files: createFiles(IOS_URI, STREAM_JSON) });
+    const app = await renderRuntime(runtime, IOS_URI);
+    await pressControl('button', 'Add to my presets');
+    expect(getPresetNames(runtime)).toEqual(['Stream']);
+    expect(app.getPathname()).toBe('/tour');
+  });
+
+  test('shows why it is invalid', async () => {
+    await renderApp(IOS_URI, { services: { files: createFiles(IOS_URI, '{}') } });
+    expect(screen.getByText("It's another kind of file.")).toBeOnTheScreen();
+  });
+
+  test('shows that it could not be read', async () => {
+    await renderApp(ANDROID_URI);
+    expect(screen.getByText("This file couldn't be opened.")).toBeOnTheScreen();
+  });
+});
