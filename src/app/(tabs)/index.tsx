@@ -1,7 +1,2 @@
-import { useTranslation } from 'react-i18next';
-import { ScrollScreen } from '@/components/layout/scroll-screen';
-
-export default function Route() {
-  const { t } = useTranslation();
-  return <ScrollScreen title={t('tabs.pad')}>{null}</ScrollScreen>;
-}
+export { ErrorBoundary } from '@/components/layout/error-boundary';
+export { PadScreen as default } from '@/components/pad/pad-screen';

@@ -16,7 +16,7 @@ export function GlassGlow({ tint, diameter }: GlassGlowProps): ReactNode {
   const gradientId = useId();
 
   return (
-    <View className="absolute inset-0" style={{ transform: [{ scale: GLOW_SCALE }] }}>
+    <View pointerEvents="none" className="absolute inset-0" style={{ transform: [{ scale: GLOW_SCALE }] }}>
       <GlassCanvas diameter={diameter}>
         <Defs>
           <RadialGradient id={gradientId}>

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '@/components/layout/error-boundary';
+export { NodeEditorScreen as default } from '@/components/node-editor/node-editor-screen';

@@ -1,0 +1,50 @@
+import { MOTION_PERIOD_SECONDS_RANGE } from '@synth/ranges';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/ui/app-text';
+import { ChipGroup } from '@/components/ui/chip-group';
+import type { IconName } from '@/components/ui/icon';
+import { Section } from '@/components/ui/section';
+import { SliderRow } from '@/components/ui/slider-row';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNodeSetting } from '@/hooks/use-node-setting';
+import { MOTIONS, type Motion } from '@/models/sound-node';
+
+const MOTION_ICONS: Partial<Record<Motion, IconName>> = {
+  breathe: 'sine-wave',
+  waves: 'wave',
+  drift: 'gesture',
+  pulse: 'pulse',
+  orbit: 'orbit',
+};
+
+interface MotionSectionProps {
+  nodeId: string;
+}
+
+export function MotionSection({ nodeId }: MotionSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const [motion, setMotion] = useNodeSetting(nodeId, 'motion');
+  const [periodSeconds, setPeriodSeconds] = useNodeSetting(nodeId, 'motionPeriodSec');
+  const options = MOTIONS.map((value) => ({ value, label: t(`motions.${value}`), icon: MOTION_ICONS[value] }));
+
+  return (
+    <Section label={t('nodeEditor.motion')}>
+      <ChipGroup label={t('nodeEditor.motion')} options={options} value={motion} onChange={setMotion} />
+      <AppText variant="description" tone="muted">
+        {t(`nodeEditor.motionHints.${motion}`)}
+      </AppText>
+      {motion !== 'none' && (
+        <SliderRow
+          label={t('nodeEditor.period')}
+          value={periodSeconds}
+          valueText={formatter.formatDuration(periodSeconds)}
+          range={MOTION_PERIOD_SECONDS_RANGE}
+          step={1}
+          onChange={setPeriodSeconds}
+        />
+      )}
+    </Section>
+  );
+}

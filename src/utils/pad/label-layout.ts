@@ -1,0 +1,77 @@
+import { type Circle, clampToRange, type Extent, getDistance, type Point } from '../geometry';
+import type { NodeCircle } from './pad-layout';
+
+const LABEL_GAP = 5;
+/** The sides of a node to try, best first: below, above, beside, then the diagonals. */
+const SIDES = [
+  { x: 0, y: 1 },
+  { x: 0, y: -1 },
+  { x: 1, y: 0 },
+  { x: -1, y: 0 },
+  { x: 1, y: 1 },
+  { x: -1, y: 1 },
+  { x: 1, y: -1 },
+  { x: -1, y: -1 },
+];
+/** Text over glass is still legible, whereas text over text is not. */
+const LABEL_OVERLAP_WEIGHT = 6;
+/** A later side must avoid this many more points of overlap to be chosen. */
+const MIN_IMPROVEMENT = 2;
+
+/** A rectangle, positioned by its center. */
+export interface LabelBox extends Point, Extent {}
+
+function getLabelBox(circle: Circle, side: Point, size: Extent, canvas: Extent): LabelBox {
+  'worklet';
+  const reach = (circle.radius + LABEL_GAP) / Math.hypot(side.x, side.y);
+  const halfWidth = size.width / 2;
+  const halfHeight = size.height / 2;
+  return {
+    ...size,
+    x: clampToRange(circle.x + side.x * (reach + halfWidth), halfWidth, canvas.width - halfWidth),
+    y: clampToRange(circle.y + side.y * (reach + halfHeight), halfHeight, canvas.height - halfHeight),
+  };
+}
+
+/** Returns how deep `box` reaches into `circles` and, weighted, into `labelBoxes`, in points. */
+function getOverlapCost(box: LabelBox, circles: Circle[], labelBoxes: LabelBox[]): number {
+  'worklet';
+  let cost = 0;
+  for (const circle of circles) {
+    const nearestPoint = {
+      x: clampToRange(circle.x, box.x - box.width / 2, box.x + box.width / 2),
+      y: clampToRange(circle.y, box.y - box.height / 2, box.y + box.height / 2),
+    };
+    cost += Math.max(0, circle.radius + LABEL_GAP - getDistance(circle, nearestPoint));
+  }
+  for (const other of labelBoxes) {
+    const overlapX = (box.width + other.width) / 2 - Math.abs(box.x - other.x);
+    const overlapY = (box.height + other.height) / 2 - Math.abs(box.y - other.y);
+    cost += LABEL_OVERLAP_WEIGHT * Math.max(0, Math.min(overlapX, overlapY));
+  }
+  return cost;
+}
+
+/** Positions each measured label inside `canvas`, on the side of its node where it covers the least. */
+export function layOutLabels(
+  circles: NodeCircle[],
+  labelSizes: Record<string, Extent>,
+  canvas: Extent,
+): Record<string, LabelBox> {
+  'worklet';
+  const boxes: Record<string, LabelBox> = {};
+  for (const circle of circles) {
+    const size = labelSizes[circle.id];
+    if (!size) continue;
+    const earlierBoxes = Object.values(boxes);
+    let bestCost = Number.POSITIVE_INFINITY;
+    for (const side of SIDES) {
+      const box = getLabelBox(circle, side, size, canvas);
+      const cost = getOverlapCost(box, circles, earlierBoxes);
+      if (cost > bestCost - MIN_IMPROVEMENT) continue;
+      bestCost = cost;
+      boxes[circle.id] = box;
+    }
+  }
+  return boxes;
+}
