@@ -39,6 +39,13 @@ export class NotePool {
     return true;
   }
 
+  isPitchSounding(pitch: i32): boolean {
+    for (let index: i32 = 0; index < MAX_NOTE_COUNT; index++) {
+      if (this.notes[index].isSounding() && this.notes[index].pitch === pitch) return true;
+    }
+    return false;
+  }
+
   hasSoundingNote(): boolean {
     for (let index: i32 = 0; index < MAX_NOTE_COUNT; index++) {
       if (this.notes[index].isSounding()) return true;

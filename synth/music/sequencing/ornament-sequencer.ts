@@ -48,6 +48,9 @@ export const CHIME_STYLE: OrnamentStyle = {
   minimumGapSeconds: 8.1,
 };
 
+/** A pitch that already sounds adds little, so it is selected less often. */
+const UNISON_WEIGHT: number = 0.15;
+
 /** Plays a line of single notes over the chord at random times, preferring small steps. */
 export class OrnamentSequencer {
   private readonly style: OrnamentStyle;
@@ -82,7 +85,8 @@ export class OrnamentSequencer {
     this.selection.clearCandidates();
     for (let pitch: i32 = lowestPitch; pitch <= highestPitch; pitch++) {
       if (!this.isPitchAvailable(pitch)) continue;
-      this.selection.addCandidate(pitch, 1 / (getPitchDistance(pitch, this.previousPitch) as number));
+      const weight: number = this.pool.isPitchSounding(pitch) ? UNISON_WEIGHT : 1;
+      this.selection.addCandidate(pitch, weight / (getPitchDistance(pitch, this.previousPitch) as number));
     }
     return this.selection.value;
   }

@@ -17,6 +17,7 @@ const MODE_RUB_GAINS: number[] = [1, 0.35, 0.07, 0.01];
 const MODE_DECAY_SECONDS: number[] = [7, 5.5, 3, 1.6];
 
 const STRIKE_GAIN: number = 0.06;
+const STRIKE_RISE_PER_TICK: number = 0.55;
 const RUB_GAIN: number = 0.044;
 const RUB_RISE_SECONDS: number = 2.5;
 const RUB_PRESSURE_SECONDS: number = 4;
@@ -42,6 +43,8 @@ class BowlMode {
   /** The part of `ringingGain` that is lost per tick. */
   decayFraction: number = 0;
   ringingGain: number = 0;
+  /** Follows `ringingGain` with the contact time of a felt mallet. */
+  smoothedGain: number = 0;
 
   constructor(random: Random) {
     this.pair = new PartialPair(random);
@@ -72,6 +75,7 @@ export class BowlVoice {
       mode.malletGain = (cutoffHz + fundamentalHz) / (cutoffHz + fundamentalHz * mode.frequencyRatio);
       mode.decayFraction = getSmoothingCoefficient(decaySeconds, 1 / modulation.tickSeconds);
       mode.ringingGain = index === 0 ? ENTRY_GAIN : 0;
+      mode.smoothedGain = 0;
       const beatHz: number = MODE_BEAT_RATIOS[index] * this.random.nextInRange(MIN_BEAT_HZ, MAX_BEAT_HZ);
       mode.pair.startBeating(note.isPannedLeft === (index % 2 === 0), beatHz, BEAT_DEPTH);
     }
@@ -88,9 +92,10 @@ export class BowlVoice {
       const drivenGain: number = note.isRubbed ? RUB_GAIN * MODE_RUB_GAINS[index] * pressure : 0;
       const fraction: number = drivenGain > mode.ringingGain ? riseFraction : mode.decayFraction;
       mode.ringingGain = flushDenormal(interpolateLinear(mode.ringingGain, drivenGain, fraction));
+      mode.smoothedGain = flushDenormal(interpolateLinear(mode.smoothedGain, mode.ringingGain, STRIKE_RISE_PER_TICK));
       const sympatheticGain: number = index === 0 && note.isChordNote() ? SYMPATHETIC_GAIN * pressure : 0;
-      const gain: number = note.getLevel() * (mode.malletGain * mode.ringingGain + sympatheticGain);
-      mode.pair.addToMixer(mixer, fundamentalHz * mode.frequencyRatio, gain);
+      const gain: number = note.getLevel() * (mode.malletGain * mode.smoothedGain + sympatheticGain);
+      mode.pair.addToMixer(mixer, fundamentalHz * mode.frequencyRatio, gain, 1);
     }
   }
 

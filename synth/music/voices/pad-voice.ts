@@ -19,16 +19,16 @@ const MAX_HARMONIC_GAIN: number = 0.007;
 
 const SWELL_SECONDS: number = 7;
 const BASS_SWELL_DEPTH: number = 0.15;
-const UPPER_SWELL_DEPTH: number = 0.55;
+const UPPER_SWELL_DEPTH: number = 0.65;
 const PARTIAL_DRIFT_SECONDS: number = 3;
 const PARTIAL_DRIFT_DEPTH: number = 0.6;
 
 const FREQUENCY_FRACTION_PER_CENT: number = Math.LN2 / 1200;
 // These two keep the fundamental's instantaneous frequency within 2 cents.
-const FUNDAMENTAL_DETUNE_CENTS: number = 3;
+const FUNDAMENTAL_DETUNE_CENTS: number = 2.5;
 const FUNDAMENTAL_BEAT_DEPTH: number = 0.33;
-const MIN_CHORUS_CENTS: number = 3;
-const MAX_CHORUS_CENTS: number = 9;
+const MIN_CHORUS_CENTS: number = 5;
+const MAX_CHORUS_CENTS: number = 11;
 const CHORUS_BEAT_DEPTH: number = 0.65;
 
 class PadPartial {
@@ -36,6 +36,8 @@ class PadPartial {
   readonly pair: PartialPair;
   readonly drift: SmoothRandom;
   baseGain: number = 0;
+  /** Multiplies the gain and the beat rate, so that the chorus has no fixed period. */
+  driftRatio: number = 1;
   /** `baseGain` after drift and filter. */
   gain: number = 0;
 
@@ -88,7 +90,12 @@ export class PadVoice {
     const noteGain: number = (note.getLevel() * this.advanceRoleGain(note.role, modulation)) / Math.sqrt(power);
     for (let index: i32 = 0; index < this.partialCount; index++) {
       const partial: PadPartial = this.partials[index];
-      partial.pair.addToMixer(mixer, fundamentalHz * partial.harmonicNumber, noteGain * partial.gain);
+      partial.pair.addToMixer(
+        mixer,
+        fundamentalHz * partial.harmonicNumber,
+        noteGain * partial.gain,
+        partial.driftRatio,
+      );
     }
   }
 
@@ -99,9 +106,9 @@ export class PadVoice {
     for (let index: i32 = 0; index < this.partialCount; index++) {
       const partial: PadPartial = this.partials[index];
       const cutoffRatio: number = partial.harmonicNumber * fundamentalToCutoffRatio;
-      const driftGain: number = 1 + PARTIAL_DRIFT_DEPTH * partial.drift.nextValue(driftIncrement);
+      partial.driftRatio = 1 + PARTIAL_DRIFT_DEPTH * partial.drift.nextValue(driftIncrement);
       // The magnitude response of a critically damped two-pole low-pass filter.
-      const gain: number = (partial.baseGain * driftGain) / (1 + cutoffRatio * cutoffRatio);
+      const gain: number = (partial.baseGain * partial.driftRatio) / (1 + cutoffRatio * cutoffRatio);
       partial.gain = gain;
       power += gain * gain;
     }

@@ -34,8 +34,10 @@ export class PartialPair {
     this.secondary.resetState(0);
   }
 
-  addToMixer(mixer: PartialMixer, frequencyHz: number, gain: number): void {
+  /** `beatRatio` multiplies the beat rate. */
+  addToMixer(mixer: PartialMixer, frequencyHz: number, gain: number, beatRatio: number): void {
+    const detunedHz: number = frequencyHz + beatRatio * this.detuneHz;
     mixer.addOscillator(this.primary, this.isPrimaryLeft, frequencyHz, gain * this.primaryGain);
-    mixer.addOscillator(this.secondary, !this.isPrimaryLeft, frequencyHz + this.detuneHz, gain * this.secondaryGain);
+    mixer.addOscillator(this.secondary, !this.isPrimaryLeft, detunedHz, gain * this.secondaryGain);
   }
 }
