@@ -105,6 +105,7 @@ export class Synthesizer {
   private jumpToTargets(): void {
     this.listener.jumpToTargets();
     this.nodes.jumpToTargets();
+    this.music.jumpToTargets();
     this.room.jumpToTargets();
     this.equalizer.jumpToTargets();
     this.channelMixer.jumpToTargets();
