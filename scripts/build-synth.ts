@@ -13,6 +13,7 @@ import {
 import path from 'node:path';
 import { CHECKED_SYNTH_WASM_PATH, SYNTH_WASM_PATH } from './audio/synth-module';
 import { C_HOST_DIRECTORY, compileToWasm, translateToC } from './native/synth-compiler';
+import { runMain } from './run-main';
 
 const ENTRY_PATH = 'synth/index.ts';
 const BUILD_DIRECTORY = path.dirname(SYNTH_WASM_PATH);
@@ -59,7 +60,4 @@ async function buildSynth(): Promise<void> {
   }
 }
 
-buildSynth().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runMain(buildSynth);

@@ -22,7 +22,7 @@ export const hostCommands = {
   readStatus: (valueCount: number = STATUS_COUNT): string => `read_status ${valueCount}`,
   prepareInput: (sampleRate: number): string => `prepare_input ${sampleRate}`,
   writeSamples: (samples: Float32Array): string => `write_samples ${samples.length} ${samples.join(' ')}`,
-  readAnalyzerStatus: (): string => `read_analyzer_status ${STATUS_COUNT}`,
+  readAnalyzerStatus: (valueCount: number = STATUS_COUNT): string => `read_analyzer_status ${valueCount}`,
 };
 
 /** The `SYNTH_HOST_STATE_*` values of synth_host.h. */

@@ -7,7 +7,7 @@
 
 #include "include/synth_host.h"
 
-#define MAX_FRAME_COUNT 48000
+#define MAX_FRAME_COUNT (15 * SYNTH_HOST_SAMPLE_RATE)
 #define MAX_VALUE_COUNT 1024
 
 static SynthHost *host;
