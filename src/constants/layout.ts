@@ -5,3 +5,4 @@ export const TABLET_TAB_BAR_HEIGHT = 50;
 export const TAB_BAR_MARGIN = 12;
 /** Height of the fade under a screen's header. Scrolling content starts below it. */
 export const HEADER_FADE_HEIGHT = 12;
+export const TABLET_MIN_SIDE = 500;

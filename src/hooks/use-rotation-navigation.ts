@@ -30,5 +30,6 @@ export function useRotationNavigation(): void {
 
   useEffect(() => {
     if (!isTablet) return orientation.onRotation((rotation) => handleRotation(rotation));
+    handleRotation('portrait');
   }, [isTablet, orientation]);
 }

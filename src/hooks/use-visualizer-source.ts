@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/providers/runtime-context';
 import type { Toast } from '@/stores/toast-store';
 import { captureResult, type Result } from '@/utils/result';
-import type { SpectrumSource } from './use-spectrum-layers';
+import type { SpectrumSource } from './use-live-spectrum';
 import { usePrefsStore } from './use-stores';
 
 /** Requests the microphone while Room is selected. A denial or a failure selects the engine again, with a notice. */

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
+import { TABLET_MIN_SIDE } from '@/constants/layout';
 
-const TABLET_MIN_SIDE = 500;
 const TWO_COLUMN_MIN_WIDTH = 700;
 const COMPACT_MAX_WIDTH = 360;
 const COMPACT_MAX_HEIGHT = 680;

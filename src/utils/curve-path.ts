@@ -1,7 +1,4 @@
-export interface CurvePoint {
-  x: number;
-  y: number;
-}
+import type { Point } from './geometry';
 
 function formatPoint(x: number, y: number): string {
   'worklet';
@@ -9,7 +6,7 @@ function formatPoint(x: number, y: number): string {
 }
 
 /** Returns SVG path commands for a smooth curve along `points`. The caller prefixes "M" or "L". */
-export function createCurvePath(points: readonly CurvePoint[]): string {
+export function createCurvePath(points: readonly Point[]): string {
   'worklet';
   return points
     .map((point, index) => {

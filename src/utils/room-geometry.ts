@@ -1,4 +1,4 @@
-import type { CurvePoint } from './curve-path';
+import type { Point } from './geometry';
 
 /** Sources lie between these fractions of the room's radius: beside the listener at distance 0, at the wall at 1. */
 const NEAREST_RADIUS_FRACTION = 0.27;
@@ -16,7 +16,7 @@ export function getDistanceRadius(distance: number, roomRadius: number): number 
 }
 
 /** Returns a source's offset from the room's center in screen coordinates. */
-export function getSourceOffset(position: SourcePosition, roomRadius: number): CurvePoint {
+export function getSourceOffset(position: SourcePosition, roomRadius: number): Point {
   'worklet';
   const radius = getDistanceRadius(position.distance, roomRadius);
   const angle = (position.azimuthDeg * Math.PI) / 180;
@@ -24,7 +24,7 @@ export function getSourceOffset(position: SourcePosition, roomRadius: number): C
 }
 
 /** The inverse of `getSourceOffset`, with the distance clamped to the room. */
-export function getSourcePosition(offset: CurvePoint, roomRadius: number): SourcePosition {
+export function getSourcePosition(offset: Point, roomRadius: number): SourcePosition {
   'worklet';
   const radiusFraction = Math.hypot(offset.x, offset.y) / roomRadius;
   const distance = (radiusFraction - NEAREST_RADIUS_FRACTION) / (FARTHEST_RADIUS_FRACTION - NEAREST_RADIUS_FRACTION);

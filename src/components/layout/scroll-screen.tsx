@@ -1,14 +1,18 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useScrollPadding } from '@/hooks/use-scroll-padding';
 import { Screen, type ScreenProps } from './screen';
 
-export function ScrollScreen({ children, ...headerProps }: ScreenProps): ReactNode {
+interface ScrollScreenProps extends ScreenProps {
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+}
+
+export function ScrollScreen({ scrollRef, children, ...headerProps }: ScrollScreenProps): ReactNode {
   const scrollPadding = useScrollPadding();
 
   return (
     <Screen {...headerProps}>
-      <ScrollView contentInsetAdjustmentBehavior="never" showsVerticalScrollIndicator={false}>
+      <ScrollView ref={scrollRef} contentInsetAdjustmentBehavior="never" showsVerticalScrollIndicator={false}>
         <View className="gap-5" style={scrollPadding}>
           {children}
         </View>

@@ -1,10 +1,9 @@
 import { EQUALIZER_BAND_COUNT, SPECTRUM_BAND_COUNT, SPECTRUM_MAX_HZ, SPECTRUM_MIN_HZ } from '@synth/constants';
-import { interpolateExponential } from '@synth/dsp/math';
+import { interpolateExponential, interpolateLinear } from '@synth/dsp/math';
 import { EQUALIZER_BAND_FREQUENCIES_HZ, getEqualizerResponseDb } from '@synth/output/equalizer-design';
 import { HIGH_CUT_HZ_RANGE, LOW_CUT_HZ_RANGE } from '@synth/ranges';
-import { interpolate } from 'react-native-reanimated';
 import type { EqualizerSettings } from '@/models/equalizer-settings';
-import type { CurvePoint } from '@/utils/curve-path';
+import type { Point } from '@/utils/geometry';
 
 export const GRAPH_HEIGHT = 168;
 export const POINTS_PER_DB = 5.5;
@@ -12,15 +11,18 @@ const OUTPUT_SAMPLE_RATE = 48000;
 const RESPONSE_POINT_COUNT = 96;
 
 // The axis is logarithmic between neighboring bands, which stand at the centers of equal columns.
-const AXIS_LOG_FREQUENCIES = [
-  LOW_CUT_HZ_RANGE.minimum,
-  ...EQUALIZER_BAND_FREQUENCIES_HZ,
-  HIGH_CUT_HZ_RANGE.maximum,
-].map(Math.log);
-const AXIS_FRACTIONS = [0, ...EQUALIZER_BAND_FREQUENCIES_HZ.map((_, index) => (index + 0.5) / EQUALIZER_BAND_COUNT), 1];
+const AXIS_START = { frequencyHz: LOW_CUT_HZ_RANGE.minimum, fraction: 0 };
+const AXIS_END = { frequencyHz: HIGH_CUT_HZ_RANGE.maximum, fraction: 1 };
+const AXIS_BANDS = EQUALIZER_BAND_FREQUENCIES_HZ.map((frequencyHz, index) => ({
+  frequencyHz,
+  fraction: (index + 0.5) / EQUALIZER_BAND_COUNT,
+}));
 
 function getAxisFraction(frequencyHz: number): number {
-  return interpolate(Math.log(frequencyHz), AXIS_LOG_FREQUENCIES, AXIS_FRACTIONS);
+  const lower = AXIS_BANDS.findLast((band) => band.frequencyHz <= frequencyHz) ?? AXIS_START;
+  const upper = AXIS_BANDS.find((band) => band.frequencyHz > frequencyHz) ?? AXIS_END;
+  const progress = Math.log(frequencyHz / lower.frequencyHz) / Math.log(upper.frequencyHz / lower.frequencyHz);
+  return interpolateLinear(lower.fraction, upper.fraction, progress);
 }
 
 function createLogarithmicSeries(first: number, last: number, count: number): number[] {
@@ -45,7 +47,7 @@ export function getGainY(gainDb: number): number {
 }
 
 /** Returns the response of the synthesizer's own filters, cuts included, in graph coordinates. */
-export function getResponsePoints({ eqGainsDb, lowCutHz, highCutHz }: EqualizerSettings, width: number): CurvePoint[] {
+export function getResponsePoints({ eqGainsDb, lowCutHz, highCutHz }: EqualizerSettings, width: number): Point[] {
   const responseDb = getEqualizerResponseDb(
     eqGainsDb,
     lowCutHz,

@@ -4,7 +4,7 @@ import { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Defs } from 'react-native-svg';
 import { AnimatedPath } from '@/components/ui/animated-path';
 import { SpectrumGradient } from '@/components/visualizer/spectrum-gradient';
-import { useSpectrumLayers } from '@/hooks/use-spectrum-layers';
+import { useLiveSpectrum } from '@/hooks/use-live-spectrum';
 import { createCurvePath } from '@/utils/curve-path';
 import { GRAPH_HEIGHT, SPECTRUM_AXIS_FRACTIONS } from './equalizer-geometry';
 
@@ -24,10 +24,10 @@ interface EqualizerSpectrumProps {
 }
 
 export function EqualizerSpectrum({ width }: EqualizerSpectrumProps): ReactNode {
-  const { heights, scale } = useSpectrumLayers();
+  const { heights, scale } = useLiveSpectrum();
   const gradientId = useId();
   const animatedProps = useAnimatedProps(() => ({
-    d: createSpectrumArea(heights.get()[0] ?? [], width, SPECTRUM_HEIGHT * scale.get()),
+    d: createSpectrumArea(heights.get(), width, SPECTRUM_HEIGHT * scale.get()),
   }));
 
   return (

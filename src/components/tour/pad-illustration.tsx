@@ -31,7 +31,7 @@ export function PadIllustration(): ReactNode {
         startAngle={0}
         periodMs={8000}
       >
-        <View className="absolute -right-3 -bottom-8">
+        <View className="absolute right-0 -bottom-5">
           <Icon name="cursor-pointer" size={56} />
         </View>
       </MovingOrb>

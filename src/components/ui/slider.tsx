@@ -36,28 +36,29 @@ export function Slider({
   const { colors, scheme } = useTheme();
   const { direction } = useLanguage();
   const mixStore = useRuntime().stores.mix;
+  // The native slider counts steps from the minimum, because it rounds values to single precision and treats 0 as unset.
+  const stepCount = Math.round((range.maximum - range.minimum) / step);
+  const stepIndex = Math.round((value - range.minimum) / step);
   // Feeding each change back during a drag makes the native thumb jitter.
-  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
+  const [dragStartIndex, setDragStartIndex] = useState<number | null>(null);
 
-  function emitValue(rawValue: number): void {
-    // The native slider reports single-precision floats, such as 0.699999988.
-    const steppedValue = Number((Math.round(rawValue / step) * step).toFixed(4));
-    onChange(clampNumber(steppedValue, range.minimum, range.maximum));
+  function selectStep(nextIndex: number): void {
+    onChange(Number((range.minimum + clampNumber(Math.round(nextIndex), 0, stepCount) * step).toFixed(4)));
   }
 
   function handleStep(stepDirection: number): void {
-    emitValue(value + stepDirection * Math.max(step, (range.maximum - range.minimum) / ACCESSIBILITY_STEP_COUNT));
+    selectStep(stepIndex + stepDirection * Math.max(1, Math.round(stepCount / ACCESSIBILITY_STEP_COUNT)));
   }
 
   function handleSlidingStart(): void {
-    setDragStartValue(value);
+    setDragStartIndex(stepIndex);
     mixStore.getState().startGesture();
   }
 
-  function handleSlidingComplete(finalValue: number): void {
-    emitValue(finalValue);
+  function handleSlidingComplete(finalIndex: number): void {
+    selectStep(finalIndex);
     mixStore.getState().finishGesture();
-    setDragStartValue(null);
+    setDragStartIndex(null);
   }
 
   return (
@@ -66,17 +67,17 @@ export function Slider({
       <View aria-hidden style={{ direction: 'ltr' }}>
         <NativeSlider
           style={{ height: 44 }}
-          value={dragStartValue ?? value}
-          minimumValue={range.minimum}
-          maximumValue={range.maximum}
-          step={step}
+          value={dragStartIndex ?? stepIndex}
+          minimumValue={0}
+          maximumValue={stepCount}
+          step={1}
           inverted={direction === 'rtl' && !isAlwaysLeftToRight}
           tapToSeek
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.track}
           thumbTintColor={scheme === 'dark' ? colors.thumb : colors.accent}
           onSlidingStart={handleSlidingStart}
-          onValueChange={emitValue}
+          onValueChange={selectStep}
           onSlidingComplete={handleSlidingComplete}
         />
       </View>

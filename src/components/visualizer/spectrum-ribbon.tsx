@@ -1,15 +1,15 @@
 import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs } from 'react-native-svg';
+import { type SpectrumSource, useLiveSpectrum } from '@/hooks/use-live-spectrum';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
-import { type SpectrumSource, useSpectrumLayers } from '@/hooks/use-spectrum-layers';
-import { LAYER_TIME_CONSTANTS_SECONDS } from '@/utils/spectrum-layers';
 import { RibbonLayer } from './ribbon-layer';
+import { RIBBON_RIPPLES } from './ribbon-path';
 import { SpectrumGradient } from './spectrum-gradient';
 
 /** Draws the live spectrum on a logarithmic frequency axis. It fills its parent. */
 export function SpectrumRibbon(source: SpectrumSource): ReactNode {
-  const spectrum = useSpectrumLayers(source);
+  const spectrum = useLiveSpectrum(source);
   const [size, handleLayout] = useMeasuredSize();
   const gradientId = useId();
 
@@ -26,11 +26,11 @@ export function SpectrumRibbon(source: SpectrumSource): ReactNode {
           <Defs>
             <SpectrumGradient id={gradientId} width={size.width} />
           </Defs>
-          {LAYER_TIME_CONSTANTS_SECONDS.map((timeConstantSeconds, layerIndex) => (
+          {RIBBON_RIPPLES.map((ripple) => (
             <RibbonLayer
-              key={timeConstantSeconds}
+              key={ripple.cycleCount}
               spectrum={spectrum}
-              layerIndex={layerIndex}
+              ripple={ripple}
               size={size}
               paint={`url(#${gradientId})`}
             />

@@ -1,12 +1,20 @@
 import * as ScreenOrientation from 'expo-screen-orientation';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
+import { TABLET_MIN_SIDE } from '@/constants/layout';
 import { captureResult } from '@/utils/result';
 import type { DeviceRotation, Orientation } from './orientation';
 
 const LANDSCAPE_POLL_INTERVAL_MS = 1000;
 
+/** A narrow split view on a tablet has the phone layout, but its rotation must be neither reported nor locked. */
+function isTabletScreen(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= TABLET_MIN_SIDE;
+}
+
 /** The interface rotates against the device, so a left turn reports `LANDSCAPE_RIGHT`. */
 function getRotation(orientation: ScreenOrientation.Orientation): DeviceRotation {
+  if (isTabletScreen()) return 'portrait';
   if (orientation === ScreenOrientation.Orientation.LANDSCAPE_RIGHT) return 'left';
   if (orientation === ScreenOrientation.Orientation.LANDSCAPE_LEFT) return 'right';
   return 'portrait';
@@ -47,6 +55,7 @@ export const deviceOrientation: Orientation = {
   },
 
   setPortraitLocked(isLocked) {
+    if (isTabletScreen()) return;
     const { PORTRAIT_UP, DEFAULT } = ScreenOrientation.OrientationLock;
     // Split-screen windows reject orientation locks.
     void captureResult(() => ScreenOrientation.lockAsync(isLocked ? PORTRAIT_UP : DEFAULT));
