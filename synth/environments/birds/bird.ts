@@ -3,9 +3,10 @@ import { OutdoorField } from '../shared/outdoor-field';
 import { BirdSpecies } from './song-grammar';
 import { SongSequencer } from './song-sequencer';
 import { Syrinx } from './syrinx';
+import { Territory } from './territories';
 import { Woodland } from './woodland';
 
-const AMPLITUDE: number = 0.3;
+const AMPLITUDE: number = 0.35;
 const PITCH_SPREAD: number = 0.07;
 const DISTANCE_SPREAD: number = 0.15;
 const MAX_PAN: number = 0.85;
@@ -19,9 +20,7 @@ const MAX_REPLY_DELAY_SECONDS: number = 0.7;
 export class Bird {
   private readonly blockSeconds: number;
   private readonly random: Random;
-  private readonly candidates: BirdSpecies[];
-  private readonly meanDistanceMeters: number;
-  private readonly meanRestSeconds: number;
+  private readonly territory: Territory;
   private readonly syrinx: Syrinx;
   private readonly song: SongSequencer;
   private species: BirdSpecies;
@@ -31,22 +30,14 @@ export class Bird {
   private remainingRestSeconds: number;
   private syllableElapsedSeconds: number = 0;
 
-  constructor(
-    field: OutdoorField,
-    random: Random,
-    candidates: BirdSpecies[],
-    distanceMeters: number,
-    restSeconds: number,
-  ) {
+  constructor(field: OutdoorField, random: Random, territory: Territory) {
     this.blockSeconds = field.bus.blockSeconds;
     this.random = random;
-    this.candidates = candidates;
-    this.meanDistanceMeters = distanceMeters;
-    this.meanRestSeconds = restSeconds;
+    this.territory = territory;
     this.syrinx = new Syrinx(field, random);
-    this.song = new SongSequencer(random, candidates[0]);
-    this.species = candidates[0];
-    this.remainingRestSeconds = restSeconds * random.nextUnit();
+    this.song = new SongSequencer(random, territory.species[0]);
+    this.species = territory.species[0];
+    this.remainingRestSeconds = territory.restSeconds * random.nextUnit();
   }
 
   /** Returns true if a song ended in this block. */
@@ -61,6 +52,7 @@ export class Bird {
       this.syllableElapsedSeconds = 0;
       this.isSinging = this.song.advanceSyllable();
     }
+    this.syrinx.amplitude = AMPLITUDE * this.species.gain * woodland.gain;
     this.syrinx.oscillator.distanceMeters = this.distanceMeters + woodland.distanceMeters;
     this.syrinx.addBlock(this.song, this.syllableElapsedSeconds);
     return !this.isSinging;
@@ -75,18 +67,17 @@ export class Bird {
   private startSong(): void {
     if (this.remainingSongCount === 0) this.startBout();
     this.remainingSongCount--;
-    this.remainingRestSeconds = this.meanRestSeconds * (1 + REST_SPREAD * this.random.nextBipolar());
+    this.remainingRestSeconds = this.territory.restSeconds * (1 + REST_SPREAD * this.random.nextBipolar());
     this.isSinging = true;
     this.song.startSong(this.species);
   }
 
   private startBout(): void {
     const random: Random = this.random;
-    this.species = this.candidates[random.nextIndex(this.candidates.length)];
+    this.species = this.territory.species[random.nextIndex(this.territory.species.length)];
     this.remainingSongCount = MIN_SONG_COUNT + random.nextIndex(SONG_COUNT_RANGE);
-    this.distanceMeters = this.meanDistanceMeters * (1 + DISTANCE_SPREAD * random.nextBipolar());
+    this.distanceMeters = this.territory.distanceMeters * (1 + DISTANCE_SPREAD * random.nextBipolar());
     this.syrinx.pitch = 1 + PITCH_SPREAD * random.nextBipolar();
-    this.syrinx.amplitude = AMPLITUDE * this.species.gain;
     this.syrinx.oscillator.harmonicGain = this.species.harmonicGain;
     this.syrinx.oscillator.pan = MAX_PAN * random.nextBipolar();
   }

@@ -1,7 +1,7 @@
 import { interpolateLinear, TWO_PI } from '../../dsp/math';
 import { Random } from '../../dsp/random';
-import { SmoothRandom } from '../../dsp/smooth-random';
 import { CallOscillator } from '../shared/call-oscillator';
+import { Fluctuation } from '../shared/fluctuation';
 import { OutdoorField } from '../shared/outdoor-field';
 import { Syllable } from './song-grammar';
 import { SongSequencer } from './song-sequencer';
@@ -42,15 +42,13 @@ export class Syrinx {
   /** The individual's frequency factor. */
   pitch: number = 1;
   amplitude: number = 0;
-  private readonly blockSeconds: number;
   private readonly random: Random;
-  private readonly pressure: SmoothRandom;
+  private readonly pressure: Fluctuation;
 
   constructor(field: OutdoorField, random: Random) {
     this.oscillator = new CallOscillator(field);
-    this.blockSeconds = field.bus.blockSeconds;
     this.random = random;
-    this.pressure = new SmoothRandom(random);
+    this.pressure = new Fluctuation(field.bus.outputSampleRate, PRESSURE_JITTER_RATE_HZ, random);
   }
 
   /** Adds the block that ends `elapsedSeconds` after the start of the current syllable of `song`. */
@@ -62,8 +60,7 @@ export class Syrinx {
     }
     const syllable: Syllable = song.syllable;
     const trill: number = syllable.trillDepth * Math.sin(TWO_PI * syllable.trillRateHz * elapsedSeconds);
-    const pressure: number =
-      1 + PRESSURE_JITTER_DEPTH * this.pressure.nextValue(this.blockSeconds * PRESSURE_JITTER_RATE_HZ);
+    const pressure: number = 1 + PRESSURE_JITTER_DEPTH * this.pressure.nextValue();
     const pitch: number =
       this.pitch *
       interpolateLinear(song.startPitch, song.endPitch, progress) *

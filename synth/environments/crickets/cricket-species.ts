@@ -14,18 +14,18 @@ export class CricketSpecies {
 }
 
 export const FIELD_CRICKET: CricketSpecies = {
-  carrierHz: 4350,
-  pulseGlide: 0.07,
-  pulseRateHz: 29,
-  pulseDutyCycle: 0.62,
+  carrierHz: 4400,
+  pulseGlide: 0.09,
+  pulseRateHz: 38,
+  pulseDutyCycle: 0.58,
   minPulseCount: 3,
   maxPulseCount: 5,
-  chirpGapSeconds: 0.34,
+  chirpGapSeconds: 0.32,
   amplitude: 1,
 };
 
 export const TREE_CRICKET: CricketSpecies = {
-  carrierHz: 2650,
+  carrierHz: 2300,
   pulseGlide: 0.04,
   pulseRateHz: 46,
   pulseDutyCycle: 0.75,
@@ -36,12 +36,12 @@ export const TREE_CRICKET: CricketSpecies = {
 };
 
 export const TRILLING_CRICKET: CricketSpecies = {
-  carrierHz: 3650,
+  carrierHz: 3900,
   pulseGlide: 0.05,
   pulseRateHz: 40,
   pulseDutyCycle: 0.6,
   minPulseCount: 30,
   maxPulseCount: 70,
   chirpGapSeconds: 1.4,
-  amplitude: 0.45,
+  amplitude: 0.3,
 };

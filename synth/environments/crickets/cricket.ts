@@ -1,15 +1,16 @@
 import { Random } from '../../dsp/random';
 import { CallOscillator } from '../shared/call-oscillator';
 import { OutdoorField } from '../shared/outdoor-field';
+import { CricketSite } from './cricket-sites';
 import { CricketSpecies } from './cricket-species';
 import { Meadow } from './meadow';
 
-const AMPLITUDE: number = 0.2;
-const HARMONIC_GAIN: number = 0.04;
-const CARRIER_SPREAD: number = 0.08;
+const AMPLITUDE: number = 0.205;
+const HARMONIC_GAIN: number = 0.06;
+const CARRIER_SPREAD: number = 0.06;
 const TEMPO_SPREAD: number = 0.15;
 const DISTANCE_SPREAD: number = 0.12;
-const PULSE_PITCH_JITTER: number = 0.006;
+const PULSE_PITCH_JITTER: number = 0.004;
 const PULSE_GAIN_JITTER: number = 0.15;
 /** The resonating wing reaches its full amplitude over the first pulses of a chirp. */
 const FIRST_PULSE_ATTENUATION: number = 0.5;
@@ -27,8 +28,7 @@ export class Cricket {
   private readonly random: Random;
   private readonly species: CricketSpecies;
   private readonly oscillator: CallOscillator;
-  private readonly meanDistanceMeters: number;
-  private readonly meanPan: number;
+  private readonly site: CricketSite;
   private distanceMeters: number = 0;
   private carrierHz: number = 0;
   private tempo: number = 1;
@@ -41,13 +41,13 @@ export class Cricket {
   private pulseHz: number = 0;
   private pulseAmplitude: number = 0;
 
-  constructor(field: OutdoorField, random: Random, species: CricketSpecies, distanceMeters: number, pan: number) {
+  constructor(field: OutdoorField, random: Random, site: CricketSite) {
+    const species: CricketSpecies = site.species;
     this.blockSeconds = field.bus.blockSeconds;
     this.random = random;
     this.species = species;
     this.oscillator = new CallOscillator(field);
-    this.meanDistanceMeters = distanceMeters;
-    this.meanPan = pan;
+    this.site = site;
     this.oscillator.harmonicGain = HARMONIC_GAIN;
     this.startBout(0);
     this.boutElapsedSeconds = random.nextInRange(BOUT_FADE_SECONDS, this.boutSeconds);
@@ -79,7 +79,8 @@ export class Cricket {
     const boutGain: number = Math.sqrt(Math.min(1, edgeSeconds / BOUT_FADE_SECONDS));
     const onsetGain: number = 1 - FIRST_PULSE_ATTENUATION / ((1 + this.pulseIndex * this.pulseIndex) as number);
     const jitterGain: number = 1 + PULSE_GAIN_JITTER * this.random.nextBipolar();
-    this.pulseAmplitude = AMPLITUDE * this.species.amplitude * presence * boutGain * onsetGain * jitterGain;
+    this.pulseAmplitude =
+      AMPLITUDE * this.species.amplitude * meadow.gain * presence * boutGain * onsetGain * jitterGain;
     this.pulseHz = this.carrierHz * meadow.pitch * (1 + PULSE_PITCH_JITTER * this.random.nextBipolar());
     this.oscillator.distanceMeters = this.distanceMeters + meadow.distanceMeters;
   }
@@ -105,7 +106,7 @@ export class Cricket {
     this.carrierHz = species.carrierHz * (1 + CARRIER_SPREAD * random.nextBipolar());
     this.tempo = 1 + TEMPO_SPREAD * random.nextBipolar();
     this.pulseCount = species.minPulseCount + random.nextIndex(species.maxPulseCount - species.minPulseCount + 1);
-    this.distanceMeters = this.meanDistanceMeters * (1 + DISTANCE_SPREAD * random.nextBipolar());
-    this.oscillator.pan = this.meanPan * random.nextInRange(0.6, 1);
+    this.distanceMeters = this.site.distanceMeters * (1 + DISTANCE_SPREAD * random.nextBipolar());
+    this.oscillator.pan = this.site.pan * random.nextInRange(0.6, 1);
   }
 }

@@ -3,15 +3,16 @@ import { Random } from '../../dsp/random';
 import { Environment, EnvironmentControls } from '../environment';
 import { OutdoorField } from '../shared/outdoor-field';
 import { Cricket } from './cricket';
-import { FIELD_CRICKET, TREE_CRICKET, TRILLING_CRICKET } from './cricket-species';
+import { CRICKET_SITES } from './cricket-sites';
+import { FIELD_CRICKET, TREE_CRICKET } from './cricket-species';
 import { FarChorus } from './far-chorus';
 import { Meadow } from './meadow';
 
-const DECAY_SECONDS: number = 0.6;
-const AIR_AMPLITUDE: number = 0.04;
+const DECAY_SECONDS: number = 0.45;
+const AIR_AMPLITUDE: number = 0.036;
 const MIN_CRICKET_COUNT: number = 2;
-const MIN_CHORUS_AMPLITUDE: number = 0.004;
-const MAX_CHORUS_AMPLITUDE: number = 0.025;
+const MIN_CHORUS_AMPLITUDE: number = 0.008;
+const MAX_CHORUS_AMPLITUDE: number = 0.048;
 const FAR_CHORUS_ATTENUATION: number = 0.4;
 
 /** A meadow at night. Amount is the population, position its distance, and restlessness how often singers pause. */
@@ -20,24 +21,17 @@ export class Crickets implements Environment {
   private readonly meadow: Meadow;
   private readonly fieldCricketChorus: FarChorus;
   private readonly treeCricketChorus: FarChorus;
-  /** In the order in which they join as the amount rises. */
-  private readonly crickets: Cricket[];
+  private readonly crickets: Cricket[] = [];
 
   constructor(sampleRate: number, random: Random) {
     const field: OutdoorField = new OutdoorField(sampleRate, random, DECAY_SECONDS);
     this.field = field;
-    this.meadow = new Meadow(field.bus.blockSeconds, random);
+    this.meadow = new Meadow(sampleRate, random);
     this.fieldCricketChorus = new FarChorus(field, random.createStream(), FIELD_CRICKET);
     this.treeCricketChorus = new FarChorus(field, random.createStream(), TREE_CRICKET);
-    this.crickets = [
-      new Cricket(field, random.createStream(), FIELD_CRICKET, 7, 0.5),
-      new Cricket(field, random.createStream(), FIELD_CRICKET, 10, -0.7),
-      new Cricket(field, random.createStream(), TREE_CRICKET, 13, -0.4),
-      new Cricket(field, random.createStream(), FIELD_CRICKET, 17, 0.9),
-      new Cricket(field, random.createStream(), TRILLING_CRICKET, 16, 0.7),
-      new Cricket(field, random.createStream(), FIELD_CRICKET, 11, -0.9),
-      new Cricket(field, random.createStream(), TREE_CRICKET, 9, 0.8),
-    ];
+    for (let index: i32 = 0; index < CRICKET_SITES.length; index++) {
+      this.crickets.push(new Cricket(field, random.createStream(), CRICKET_SITES[index]));
+    }
   }
 
   renderBlock(controls: EnvironmentControls, mid: Float64Array, side: Float64Array): void {

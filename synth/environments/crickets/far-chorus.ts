@@ -1,15 +1,12 @@
 import { getAngularFrequency } from '../../dsp/math';
 import { Random } from '../../dsp/random';
-import { SmoothRandom } from '../../dsp/smooth-random';
+import { Fluctuation } from '../shared/fluctuation';
 import { OutdoorField } from '../shared/outdoor-field';
 import { CricketSpecies } from './cricket-species';
 import { Meadow } from './meadow';
 
-const RELATIVE_BANDWIDTH: number = 0.09;
-const SWELL_RATE_HZ: number = 0.25;
-const MIN_SWELL_DEPTH: number = 0.1;
-const RESTLESS_SWELL_DEPTH: number = 0.5;
-const SHIMMER_DEPTH: number = 0.5;
+const RELATIVE_BANDWIDTH: number = 0.17;
+const SHIMMER_DEPTH: number = 0.8;
 
 /** Hundreds of one species, too far away to tell apart: noise through two resonators, heard only by scattering. */
 export class FarChorus {
@@ -17,8 +14,7 @@ export class FarChorus {
   private readonly random: Random;
   private readonly species: CricketSpecies;
   private readonly noise: Float64Array;
-  private readonly swell: SmoothRandom;
-  private readonly shimmer: SmoothRandom;
+  private readonly shimmer: Fluctuation;
   private readonly feedback1: number;
   private readonly feedback2: number;
   private readonly inputGain: number;
@@ -35,8 +31,7 @@ export class FarChorus {
     this.random = random;
     this.species = species;
     this.noise = new Float64Array(field.bus.frameCount);
-    this.swell = new SmoothRandom(random);
-    this.shimmer = new SmoothRandom(random);
+    this.shimmer = new Fluctuation(field.bus.outputSampleRate, species.pulseRateHz, random);
     this.feedback1 = 2 * poleRadius * Math.cos(angularFrequency);
     this.feedback2 = -poleRadius * poleRadius;
     // Gives the cascade an RMS output near 1 for uniform noise of peak 1.
@@ -44,12 +39,9 @@ export class FarChorus {
   }
 
   addBlock(meadow: Meadow, amplitude: number): void {
-    const blockSeconds: number = this.field.bus.blockSeconds;
-    const swellDepth: number = MIN_SWELL_DEPTH + RESTLESS_SWELL_DEPTH * meadow.restlessness;
-    const swellGain: number = 1 + swellDepth * this.swell.nextValue(blockSeconds * SWELL_RATE_HZ);
-    const shimmerGain: number = 1 + SHIMMER_DEPTH * this.shimmer.nextValue(blockSeconds * this.species.pulseRateHz);
+    const shimmerGain: number = 1 + SHIMMER_DEPTH * this.shimmer.nextValue();
     const noise: Float64Array = this.noise;
-    this.random.fillNoise(noise, this.inputGain * this.species.amplitude * amplitude * swellGain * shimmerGain);
+    this.random.fillNoise(noise, this.inputGain * this.species.amplitude * amplitude * meadow.gain * shimmerGain);
 
     const send: Float64Array = this.field.reverb.input;
     const frameCount: i32 = noise.length;

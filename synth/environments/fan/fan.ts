@@ -7,9 +7,9 @@ import { HousingResonance } from './housing-resonance';
 import { MotorHum } from './motor-hum';
 import { Rotor } from './rotor';
 
-const RESONANCE_CENTERS_HZ: number[] = [130, 430, 1150];
-const RESONANCE_QUALITY_FACTORS: number[] = [0.9, 5, 6];
-const RESONANCE_AMPLITUDES: number[] = [0.055, 0.025, 0.02];
+const RESONANCE_CENTERS_HZ: number[] = [90, 500, 1250];
+const RESONANCE_QUALITY_FACTORS: number[] = [3, 9, 4];
+const RESONANCE_AMPLITUDES: number[] = [0.036, 0.033, 0.023];
 
 /** An electric fan. Amount is its speed, position its distance, and restlessness how far its head swivels. */
 export class Fan implements Environment {
@@ -26,7 +26,7 @@ export class Fan implements Environment {
     const halfRateBus: MidSideBus = new MidSideBus(sampleRate, 2);
     this.quarterRateBus = quarterRateBus;
     this.halfRateBus = halfRateBus;
-    this.rotor = new Rotor(halfRateBus.blockSeconds, random);
+    this.rotor = new Rotor(sampleRate, random);
     this.bladeTones = new BladeTones(quarterRateBus, random);
     this.motorHum = new MotorHum(quarterRateBus, random);
     this.airflow = new FanAirflow(halfRateBus, random);

@@ -5,8 +5,8 @@ import { OutdoorField } from './outdoor-field';
 const REFERENCE_DISTANCE_METERS: number = 10;
 /** The gain of the scattered sound at the reference distance. It falls 3 dB per doubling; the direct sound, 6 dB. */
 const SCATTER_GAIN: number = 0.3;
-/** Absorption by air and foliage, in nepers per meter per hertz squared: 0.1 dB per meter at 5 kHz. */
-const ABSORPTION_COEFFICIENT: number = 4.6e-10;
+/** Absorption by air and foliage, in nepers per meter per hertz squared: 0.07 dB per meter at 5 kHz. */
+const ABSORPTION_COEFFICIENT: number = 3.2e-10;
 /** The second harmonic fades out over this fraction of the sample rate, below the Nyquist frequency. */
 const HARMONIC_FADE_BANDWIDTH: number = 0.12;
 

@@ -3,6 +3,7 @@ import { HalfBandUpsampler } from '../../dsp/half-band-upsampler';
 
 /** One block of mid and side samples at a fraction of the output rate, for layers that have no high frequencies. */
 export class MidSideBus {
+  readonly outputSampleRate: number;
   readonly sampleRate: number;
   readonly frameCount: i32;
   readonly blockSeconds: number;
@@ -14,6 +15,7 @@ export class MidSideBus {
   /** `rateDivisor` is a power of two. */
   constructor(outputSampleRate: number, rateDivisor: i32) {
     const frameCount: i32 = BLOCK_FRAME_COUNT / rateDivisor;
+    this.outputSampleRate = outputSampleRate;
     this.sampleRate = outputSampleRate / (rateDivisor as number);
     this.frameCount = frameCount;
     this.blockSeconds = (BLOCK_FRAME_COUNT as number) / outputSampleRate;

@@ -6,10 +6,10 @@ import { MidSideBus } from './mid-side-bus';
 import { OutdoorReverb } from './outdoor-reverb';
 import { TurbulenceBand } from './turbulence-band';
 
-const AIR_CENTER_HZ: number = 420;
-const AIR_QUALITY_FACTOR: number = 0.16;
-const AIR_SHELF_HZ: number = 260;
-const NEAR_AIR_SHELF_GAIN: number = 0.2;
+const AIR_CENTER_HZ: number = 170;
+const AIR_QUALITY_FACTOR: number = 0.15;
+const AIR_SHELF_HZ: number = 170;
+const NEAR_AIR_SHELF_GAIN: number = 0.15;
 const FAR_AIR_SHELF_GAIN: number = 0.06;
 const BREEZE_DEPTH: number = 0.6;
 

@@ -1,23 +1,24 @@
+import { BLOCK_FRAME_COUNT } from '../../constants';
 import { getSmoothingCoefficient, interpolateLinear } from '../../dsp/math';
 import { Random } from '../../dsp/random';
-import { SmoothRandom } from '../../dsp/smooth-random';
+import { Fluctuation } from '../shared/fluctuation';
 import { MidSideBus } from '../shared/mid-side-bus';
 import { TurbulenceBand } from '../shared/turbulence-band';
 import { WindField } from './wind-field';
 
-const OPEN_AMPLITUDE: number = 0.012;
-const SHELTERED_AMPLITUDE: number = 0.002;
-const OPEN_CENTER_HZ: number = 3400;
-const SHELTERED_CENTER_HZ: number = 1900;
+const OPEN_AMPLITUDE: number = 0.007;
+const SHELTERED_AMPLITUDE: number = 0.001;
+const OPEN_CENTER_HZ: number = 5000;
+const SHELTERED_CENTER_HZ: number = 2400;
 const QUALITY_FACTOR: number = 0.7;
 const ROLLOFF_HZ: number = 6000;
 const LEFT_LAG_SECONDS: number = 0.6;
 const RIGHT_LAG_SECONDS: number = 1.1;
 const SWAY_RATE_HZ: number = 2.2;
 const SWAY_DEPTH: number = 0.25;
-const COLLISION_RATE_HZ: number = 45;
+const COLLISION_RATE_HZ: number = 40;
 const COLLISION_DECAY_SECONDS: number = 0.008;
-const COLLISION_GAIN: number = 1.6;
+const COLLISION_GAIN: number = 0.9;
 
 /** The rustle of a tree on each side. Branches take time to start and stop swaying, so it lags the gust. */
 export class Leaves {
@@ -27,8 +28,8 @@ export class Leaves {
 
   constructor(bus: MidSideBus, random: Random) {
     this.band = new TurbulenceBand(bus, random.createStream());
-    this.leftTree = new TreeEnvelope(bus.blockSeconds, random.createStream(), LEFT_LAG_SECONDS);
-    this.rightTree = new TreeEnvelope(bus.blockSeconds, random.createStream(), RIGHT_LAG_SECONDS);
+    this.leftTree = new TreeEnvelope(bus.outputSampleRate, random.createStream(), LEFT_LAG_SECONDS);
+    this.rightTree = new TreeEnvelope(bus.outputSampleRate, random.createStream(), RIGHT_LAG_SECONDS);
     this.band.setHighShelf(ROLLOFF_HZ, 0);
   }
 
@@ -45,18 +46,18 @@ export class Leaves {
 class TreeEnvelope {
   private readonly blockSeconds: number;
   private readonly random: Random;
-  private readonly sway: SmoothRandom;
+  private readonly sway: Fluctuation;
   private readonly lagCoefficient: number;
   private readonly collisionDecay: number;
   private laggedSpeed: number = 1;
   private collisionEnvelope: number = 0;
 
-  constructor(blockSeconds: number, random: Random, lagSeconds: number) {
-    this.blockSeconds = blockSeconds;
+  constructor(sampleRate: number, random: Random, lagSeconds: number) {
+    this.blockSeconds = (BLOCK_FRAME_COUNT as number) / sampleRate;
     this.random = random;
-    this.sway = new SmoothRandom(random);
-    this.lagCoefficient = getSmoothingCoefficient(lagSeconds, 1 / blockSeconds);
-    this.collisionDecay = Math.exp(-blockSeconds / COLLISION_DECAY_SECONDS);
+    this.sway = new Fluctuation(sampleRate, SWAY_RATE_HZ, random);
+    this.lagCoefficient = getSmoothingCoefficient(lagSeconds, 1 / this.blockSeconds);
+    this.collisionDecay = Math.exp(-this.blockSeconds / COLLISION_DECAY_SECONDS);
   }
 
   nextGain(windSpeed: number): number {
@@ -67,7 +68,7 @@ class TreeEnvelope {
       const impactSpeed: number = this.random.nextUnit();
       this.collisionEnvelope += COLLISION_GAIN * impactSpeed * impactSpeed;
     }
-    const swayGain: number = 1 + SWAY_DEPTH * this.sway.nextValue(this.blockSeconds * SWAY_RATE_HZ);
+    const swayGain: number = 1 + SWAY_DEPTH * this.sway.nextValue();
     return speed * speed * speed * swayGain * (1 + this.collisionEnvelope);
   }
 }

@@ -4,11 +4,11 @@ import { MidSideBus } from '../shared/mid-side-bus';
 import { TurbulenceBand } from '../shared/turbulence-band';
 import { WindField } from './wind-field';
 
-const AMPLITUDE: number = 0.07;
-const CENTER_HZ: number = 380;
-const QUALITY_FACTOR: number = 0.8;
-const OPEN_ROLLOFF_HZ: number = 1500;
-const SHELTERED_ROLLOFF_HZ: number = 350;
+const AMPLITUDE: number = 0.048;
+const CENTER_HZ: number = 560;
+const QUALITY_FACTOR: number = 1.3;
+const OPEN_ROLLOFF_HZ: number = 2000;
+const SHELTERED_ROLLOFF_HZ: number = 450;
 const OPEN_HISS_GAIN: number = 0.1;
 
 /** Broadband flow noise around obstacles. Its level and its frequency both rise with the speed. */

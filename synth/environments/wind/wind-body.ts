@@ -1,36 +1,29 @@
 import { Random } from '../../dsp/random';
-import { SmoothRandom } from '../../dsp/smooth-random';
 import { MidSideBus } from '../shared/mid-side-bus';
-import { TurbulenceBand } from '../shared/turbulence-band';
+import { ModulatedBand } from '../shared/modulated-band';
 import { WindField } from './wind-field';
 
-const AMPLITUDE: number = 0.08;
+const AMPLITUDE: number = 0.095;
 const CENTER_HZ: number = 85;
-const QUALITY_FACTOR: number = 0.7;
+const QUALITY_FACTOR: number = 1;
 const ROLLOFF_HZ: number = 300;
-const BUFFET_RATE_HZ: number = 6;
-const BUFFET_DEPTH: number = 0.4;
+const BUFFET_RATE_HZ: number = 7.5;
+const BUFFET_DEPTH: number = 0.7;
 const SHELTER_ATTENUATION: number = 0.15;
 
 /** The low pressure fluctuation of large eddies, which buffets a listener who stands in the open. */
 export class WindBody {
-  private readonly blockSeconds: number;
-  private readonly band: TurbulenceBand;
-  private readonly buffeting: SmoothRandom;
+  private readonly band: ModulatedBand;
 
   constructor(bus: MidSideBus, random: Random) {
-    this.blockSeconds = bus.blockSeconds;
-    this.band = new TurbulenceBand(bus, random.createStream());
-    this.buffeting = new SmoothRandom(random.createStream());
+    this.band = new ModulatedBand(bus, BUFFET_RATE_HZ, random.createStream());
     this.band.setHighShelf(ROLLOFF_HZ, 0);
   }
 
   addBlock(field: WindField, position: number): void {
-    const speed: number = field.speed;
-    const buffet: number = this.buffeting.nextValue(this.blockSeconds * BUFFET_RATE_HZ * speed);
-    const buffetGain: number = 1 + BUFFET_DEPTH * (1 - position) * buffet;
-    const amplitude: number = AMPLITUDE * speed * Math.sqrt(speed) * buffetGain * (1 - SHELTER_ATTENUATION * position);
-    this.band.setResonance(CENTER_HZ * Math.sqrt(speed), QUALITY_FACTOR);
-    this.band.addBlock(amplitude, amplitude);
+    const speedRoot: number = Math.sqrt(field.speed);
+    const amplitude: number = AMPLITUDE * field.speed * speedRoot * (1 - SHELTER_ATTENUATION * position);
+    this.band.setResonance(CENTER_HZ * speedRoot, QUALITY_FACTOR);
+    this.band.addModulatedBlock(amplitude, amplitude, BUFFET_DEPTH * (1 - position * position));
   }
 }

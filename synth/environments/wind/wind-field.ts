@@ -1,12 +1,11 @@
-import { BLOCK_FRAME_COUNT } from '../../constants';
 import { interpolateLinear } from '../../dsp/math';
 import { Random } from '../../dsp/random';
-import { SmoothRandom } from '../../dsp/smooth-random';
 import { EnvironmentControls } from '../environment';
+import { Fluctuation } from '../shared/fluctuation';
 import { GustProcess } from '../shared/gust-process';
 
-const MIN_MEAN_SPEED: number = 0.65;
-const MAX_MEAN_SPEED: number = 1.35;
+const MIN_MEAN_SPEED: number = 0.72;
+const MAX_MEAN_SPEED: number = 1.28;
 const GUST_DEPTH: number = 0.85;
 const WEATHER_DEPTH: number = 0.09;
 const WEATHER_RATE_HZ: number = 0.011;
@@ -19,24 +18,22 @@ export class WindField {
   speed: number = 1;
   /** The side on which the current gust passes. Positive is left. */
   pan: number = 0;
-  private readonly blockSeconds: number;
   private readonly gusts: GustProcess;
-  private readonly weather: SmoothRandom;
-  private readonly direction: SmoothRandom;
+  private readonly weather: Fluctuation;
+  private readonly direction: Fluctuation;
 
   constructor(sampleRate: number, random: Random) {
-    this.blockSeconds = (BLOCK_FRAME_COUNT as number) / sampleRate;
     this.gusts = new GustProcess(sampleRate, random);
-    this.weather = new SmoothRandom(random.createStream());
-    this.direction = new SmoothRandom(random.createStream());
+    this.weather = new Fluctuation(sampleRate, WEATHER_RATE_HZ, random);
+    this.direction = new Fluctuation(sampleRate, DIRECTION_RATE_HZ, random);
   }
 
   advanceBlock(controls: EnvironmentControls): void {
-    const weatherFactor: number = 1 + WEATHER_DEPTH * this.weather.nextValue(this.blockSeconds * WEATHER_RATE_HZ);
+    const weatherFactor: number = 1 + WEATHER_DEPTH * this.weather.nextValue();
     const meanSpeed: number = weatherFactor * interpolateLinear(MIN_MEAN_SPEED, MAX_MEAN_SPEED, controls.amount);
     const gust: number = this.gusts.nextValue(controls.restlessness);
     // Compression keeps the rare coincidence of all eddies from startling a sleeper.
     this.speed = meanSpeed * (1 + (GUST_DEPTH * gust) / (1 + 0.5 * Math.abs(gust)));
-    this.pan = MAX_PAN * this.direction.nextValue(this.blockSeconds * DIRECTION_RATE_HZ);
+    this.pan = MAX_PAN * this.direction.nextValue();
   }
 }
