@@ -12,5 +12,5 @@ export interface ChoiceProps<Value> {
   label: string;
   options: readonly ChoiceOption<Value>[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
