@@ -45,7 +45,9 @@ function parseJson(bytes: Uint8Array): Result<unknown, PresetFileError> {
   try {
     return { ok: true, value: JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)) };
   } catch (error) {
-    return createFailure({ kind: 'invalidJson' }, `The file is not UTF-8 JSON. ${String(error)}`);
+    // A syntax error quotes the file, line breaks included.
+    const detail = String(error).replace(/\s+/g, ' ');
+    return createFailure({ kind: 'invalidJson' }, `The file is not valid UTF-8 JSON. ${detail}`);
   }
 }
 

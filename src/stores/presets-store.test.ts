@@ -1,17 +1,20 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { EMPTY_MIX } from '@/models/mix';
+import type { Preset } from '@/models/preset';
+import type { Runtime } from '@/runtime';
+import { FakeStorage } from '../../test/fakes/fake-storage';
 import { addNumberedPresets, addPreset, getPresetNames, getPresets } from '../../test/support/presets';
 import { restartRuntime, startRuntime } from '../../test/support/start-runtime';
 
 const STORAGE_FAILURE = { ok: false, error: 'storageFailed' };
 
-let runtime;
-let storage;
-let rainPreset;
+let runtime: Runtime;
+let storage: FakeStorage;
+let rainPreset: Preset;
 
 beforeEach(async () => {
-  runtime = await startRuntime();
-  storage = runtime.services.storage;
+  storage = new FakeStorage();
+  runtime = await startRuntime({ storage });
   rainPreset = (await addPreset(runtime, 'Rain')).value;
 });
 

@@ -8,10 +8,10 @@ export interface ThumbnailOrb {
   radius: number;
 }
 
-const SINGLE_ORB_RADIUS = 0.58;
-const OUTER_RADIUS = 0.84;
+const SINGLE_ORB_RADIUS = 0.62;
+const OUTER_RADIUS = 0.9;
 /** The radius of a silent node relative to that of the loudest. */
-const MIN_RELATIVE_RADIUS = 0.45;
+const MIN_RELATIVE_RADIUS = 0.5;
 const UPPER_LEFT_RADIANS = -2.5;
 
 /**

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { FakeFiles } from '../fakes/fake-files';
 import streamFile from '../fixtures/presets/stream.noisepreset.json';
 import { addPreset, getPresetNames } from '../support/presets';
@@ -51,8 +52,25 @@ describe('a file that another app opens', () => {
     return files;
   }
 
+  /** Launches the app for the first time with `uri`, which the router reads from expo-linking or React Native. */
+  async function launchWithUri(uri, files) {
+    jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValue(uri);
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(uri);
+    const runtime = await startRuntime({ files });
+    const { getPathname } = await renderRuntime(runtime, null);
+    return { ...runtime, getPathname };
+  }
+
+  async function sendUriToRunningApp(uri, files) {
+    const addEventListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
+    const app = await renderApp('/settings', { services: { files } });
+    const [, handleUrl] = addEventListener.mock.lastCall;
+    await act(() => handleUrl({ url: uri }));
+    return app;
+  }
+
   test.each([IOS_URI, ANDROID_URI])('is imported from %s without playing', async (uri) => {
-    const app = await renderApp(uri, { services: { files: createFiles(uri, STREAM_JSON) } });
+    const app = await sendUriToRunningApp(uri, createFiles(uri, STREAM_JSON));
     await pressControl('button', 'Add to my presets');
     expect(app.getPathname()).toBe('/presets');
     expect(screen.getByRole('button', { name: 'Stream' })).toBeOnTheScreen();
@@ -60,20 +78,19 @@ describe('a file that another app opens', () => {
   });
 
   test('is imported on first launch, before the tour', async () => {
-    const runtime = await startRuntime({ files: createFiles(IOS_URI, STREAM_JSON) });
-    const app = await renderRuntime(runtime, IOS_URI);
+    const app = await launchWithUri(ANDROID_URI, createFiles(ANDROID_URI, STREAM_JSON));
     await pressControl('button', 'Add to my presets');
-    expect(getPresetNames(runtime)).toEqual(['Stream']);
+    expect(getPresetNames(app)).toEqual(['Stream']);
     expect(app.getPathname()).toBe('/tour');
   });
 
   test('shows why it is invalid', async () => {
-    await renderApp(IOS_URI, { services: { files: createFiles(IOS_URI, '{}') } });
+    await launchWithUri(IOS_URI, createFiles(IOS_URI, '{}'));
     expect(screen.getByText("It's another kind of file.")).toBeOnTheScreen();
   });
 
   test('shows that it could not be read', async () => {
-    await renderApp(ANDROID_URI);
+    await launchWithUri(ANDROID_URI, new FakeFiles());
     expect(screen.getByText("This file couldn't be opened.")).toBeOnTheScreen();
   });
 });

@@ -14,6 +14,7 @@ interface PresetNameInputProps {
 export function PresetNameInput({ field, onSubmit }: PresetNameInputProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const lengthLabel = `${formatNumber(countCharacters(field.text))}/${formatNumber(MAX_PRESET_NAME_LENGTH)}`;
 
   // `maxLength` is not used, because it counts UTF-16 units and silently cuts pasted text.
   return (
@@ -27,7 +28,7 @@ export function PresetNameInput({ field, onSubmit }: PresetNameInputProps): Reac
       submitBehavior="submit"
       accessory={
         <AppText aria-hidden variant="caption" tone={field.error ? 'danger' : 'muted'} className="pe-3">
-          {`${formatNumber(countCharacters(field.text))}/${formatNumber(MAX_PRESET_NAME_LENGTH)}`}
+          {lengthLabel}
         </AppText>
       }
       onChangeText={field.setText}

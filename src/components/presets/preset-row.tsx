@@ -27,6 +27,7 @@ export function PresetRow({ entry, onPlay, onOpenOptions }: PresetRowProps): Rea
   const isModified = useMixStore((state) => isLoaded && state.isModified);
   const isPlaying = usePlaybackStore((state) => isLoaded && state.isPlaying);
   const description = describeMix(entry.mix, t);
+  const dateLabel = entry.savedPreset && `· ${formatDay(entry.savedPreset.updatedAt)}`;
   const spokenDetails = [isPlaying && t('presets.playing'), isModified && t('presets.unsavedChanges'), description];
 
   return (
@@ -46,10 +47,16 @@ export function PresetRow({ entry, onPlay, onOpenOptions }: PresetRowProps): Rea
         <PresetThumbnail mix={entry.mix} size={THUMBNAIL_SIZE} />
         <View className="flex-1">
           <AppText numberOfLines={2}>{entry.name}</AppText>
-          <AppText variant="description" tone="muted" numberOfLines={2}>
-            {description}
-            {entry.savedPreset && ` · ${formatDay(entry.savedPreset.updatedAt)}`}
-          </AppText>
+          <View className="flex-row gap-1">
+            <AppText variant="description" tone="muted" numberOfLines={1} className="shrink">
+              {description}
+            </AppText>
+            {dateLabel !== undefined && (
+              <AppText variant="description" tone="muted" numberOfLines={1} className="max-w-3/5">
+                {dateLabel}
+              </AppText>
+            )}
+          </View>
           {isModified && (
             <AppText variant="caption" tone="primary">
               {t('presets.unsavedChanges')}

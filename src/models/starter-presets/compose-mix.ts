@@ -10,7 +10,7 @@ interface NodeComposition {
   /** Plays instead of the noise. */
   environment?: { kind: Environment; amount: number; position: number; restlessness: number };
   motion?: { kind: Motion; periodSec: number };
-  location?: Pick<NodeSettings, 'azimuthDeg' | 'distance'>;
+  azimuthDeg?: number;
 }
 
 interface Composition {
@@ -19,11 +19,11 @@ interface Composition {
   room?: Pick<SpaceSettings, 'roomSize' | 'echo'>;
 }
 
-function composeNode({ pad, environment, motion, location }: NodeComposition): NodeSettings {
+function composeNode({ pad, environment, motion, azimuthDeg = 0 }: NodeComposition): NodeSettings {
   return {
     ...DEFAULT_NODE_SETTINGS,
     ...pad,
-    ...location,
+    azimuthDeg,
     ...(motion && { motion: motion.kind, motionPeriodSec: motion.periodSec }),
     ...(environment && {
       noiseOn: false,

@@ -7,11 +7,11 @@ export const FOCUS_MIXES = {
     nodes: [
       {
         pad: { color: PINK_COLOR, tilt: -0.3, level: 0.64, width: 0.8 },
-        location: { azimuthDeg: 340, distance: 0.35 },
+        azimuthDeg: 340,
       },
       {
         pad: { color: BROWN_COLOR, tilt: 0.4, level: 0.52, width: 0.9 },
-        location: { azimuthDeg: 25, distance: 0.35 },
+        azimuthDeg: 25,
       },
     ],
   }),
@@ -22,17 +22,17 @@ export const FOCUS_MIXES = {
       {
         pad: { color: BLUE_COLOR, tilt: 0.1, level: 0.66, width: 0.95 },
         environment: { kind: 'water', amount: 0.45, position: 0.25, restlessness: 0.35 },
-        location: { azimuthDeg: 330, distance: 0.35 },
+        azimuthDeg: 330,
       },
       {
         pad: { color: WHITE_COLOR, tilt: -0.6, level: 0.52, width: 0.7 },
         environment: { kind: 'water', amount: 0.75, position: 0.65, restlessness: 0.2 },
-        location: { azimuthDeg: 60, distance: 0.35 },
+        azimuthDeg: 60,
       },
       {
-        pad: { color: VIOLET_COLOR, tilt: 0.55, level: 0.38, width: 0.6 },
+        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.44, width: 0.6 },
         environment: { kind: 'birds', amount: 0.25, position: 0.75, restlessness: 0.25 },
-        location: { azimuthDeg: 150, distance: 0.35 },
+        azimuthDeg: 150,
       },
     ],
   }),
@@ -41,14 +41,14 @@ export const FOCUS_MIXES = {
   rainyWindow: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: -0.35, level: 0.62, width: 1 },
+        pad: { color: BLUE_COLOR, tilt: -0.35, level: 0.72, width: 1 },
         environment: { kind: 'rain', amount: 0.7, position: 0.85, restlessness: 0.3 },
-        location: { azimuthDeg: 340, distance: 0.35 },
+        azimuthDeg: 340,
       },
       {
-        pad: { color: WHITE_COLOR, tilt: 0.35, level: 0.44, width: 0.65 },
-        environment: { kind: 'rain', amount: 0.15, position: 0.15, restlessness: 0.35 },
-        location: { azimuthDeg: 45, distance: 0.35 },
+        pad: { color: WHITE_COLOR, tilt: 0.3, level: 0.48, width: 0.65 },
+        environment: { kind: 'rain', amount: 0.2, position: 0.25, restlessness: 0.3 },
+        azimuthDeg: 35,
       },
     ],
     music: { key: 3, feel: 'warm', chord: 'seventh', alive: 0.1, cycleSec: 180 },
@@ -58,15 +58,15 @@ export const FOCUS_MIXES = {
   mountainAir: composeMix({
     nodes: [
       {
-        pad: { color: WHITE_COLOR, tilt: 0.4, level: 0.6, width: 0.95 },
+        pad: { color: WHITE_COLOR, tilt: 0.4, level: 0.55, width: 0.95 },
         environment: { kind: 'wind', amount: 0.5, position: 0.25, restlessness: 0.35 },
-        location: { azimuthDeg: 20, distance: 0.35 },
+        azimuthDeg: 20,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: -0.4, level: 0.5, width: 0.75 },
+        pad: { color: BLUE_COLOR, tilt: -0.4, level: 0.46, width: 0.75 },
         environment: { kind: 'water', amount: 0.85, position: 0.85, restlessness: 0.2 },
         motion: { kind: 'drift', periodSec: 60 },
-        location: { azimuthDeg: 310, distance: 0.35 },
+        azimuthDeg: 310,
       },
     ],
     music: { key: 2, feel: 'open', chord: 'sus', alive: 0.2, cycleSec: 240 },

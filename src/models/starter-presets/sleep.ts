@@ -16,14 +16,14 @@ export const SLEEP_MIXES = {
   softRain: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: 0.05, level: 0.68, width: 0.9 },
-        environment: { kind: 'rain', amount: 0.4, position: 0.4, restlessness: 0.2 },
-        location: { azimuthDeg: 10, distance: 0.35 },
+        pad: { color: BLUE_COLOR, tilt: -0.05, level: 0.72, width: 0.9 },
+        environment: { kind: 'rain', amount: 0.5, position: 0.45, restlessness: 0.15 },
+        azimuthDeg: 5,
       },
       {
-        pad: { color: PINK_COLOR, tilt: -0.6, level: 0.48, width: 0.8 },
+        pad: { color: PINK_COLOR, tilt: -0.65, level: 0.44, width: 0.8 },
         motion: { kind: 'drift', periodSec: 90 },
-        location: { azimuthDeg: 345, distance: 0.35 },
+        azimuthDeg: 345,
       },
     ],
   }),
@@ -32,19 +32,19 @@ export const SLEEP_MIXES = {
   nightField: composeMix({
     nodes: [
       {
-        pad: { color: VIOLET_COLOR, tilt: 0.45, level: 0.4, width: 0.6 },
+        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.5, width: 0.6 },
         environment: { kind: 'crickets', amount: 0.45, position: 0.65, restlessness: 0.2 },
-        location: { azimuthDeg: 35, distance: 0.35 },
+        azimuthDeg: 35,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: -0.05, level: 0.6, width: 0.85 },
+        pad: { color: BLUE_COLOR, tilt: -0.1, level: 0.56, width: 0.85 },
         environment: { kind: 'wind', amount: 0.3, position: 0.45, restlessness: 0.2 },
-        location: { azimuthDeg: 325, distance: 0.35 },
+        azimuthDeg: 325,
       },
       {
-        pad: { color: BROWN_COLOR, tilt: -0.6, level: 0.4, width: 0.75 },
+        pad: { color: BROWN_COLOR, tilt: -0.7, level: 0.34, width: 0.75 },
         motion: { kind: 'drift', periodSec: 120 },
-        location: { azimuthDeg: 180, distance: 0.35 },
+        azimuthDeg: 180,
       },
     ],
     music: { key: 5, feel: 'warm', chord: 'fifth', alive: 0, cycleSec: 300 },
@@ -54,29 +54,28 @@ export const SLEEP_MIXES = {
   lowTide: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: -0.25, level: 0.68, width: 1 },
+        pad: { color: BLUE_COLOR, tilt: -0.25, level: 0.74, width: 1 },
         environment: { kind: 'ocean', amount: 0.35, position: 0.55, restlessness: 0.2 },
       },
       {
-        pad: { color: BROWN_COLOR, tilt: 0.45, level: 0.48, width: 0.7 },
-        motion: { kind: 'waves', periodSec: 40 },
-        location: { azimuthDeg: 180, distance: 0.35 },
+        pad: { color: BROWN_COLOR, tilt: 0.45, level: 0.44, width: 0.7 },
+        azimuthDeg: 180,
       },
     ],
   }),
 
-  // Embers in the stove, and wind behind thick walls.
+  // Embers in the stove, and wind around the eaves.
   winterCabin: composeMix({
     nodes: [
       {
-        pad: { color: BROWN_COLOR, tilt: -0.45, level: 0.62, width: 0.9 },
-        environment: { kind: 'fire', amount: 0.4, position: 0.5, restlessness: 0.1 },
-        location: { azimuthDeg: 335, distance: 0.35 },
+        pad: { color: BROWN_COLOR, tilt: -0.3, level: 0.64, width: 0.9 },
+        environment: { kind: 'fire', amount: 0.4, position: 0.6, restlessness: 0.1 },
+        azimuthDeg: 345,
       },
       {
-        pad: { color: WHITE_COLOR, tilt: 0.35, level: 0.56, width: 0.85 },
-        environment: { kind: 'wind', amount: 0.55, position: 0.8, restlessness: 0.25 },
-        location: { azimuthDeg: 140, distance: 0.35 },
+        pad: { color: WHITE_COLOR, tilt: 0.55, level: 0.5, width: 0.75 },
+        environment: { kind: 'wind', amount: 0.55, position: 0.55, restlessness: 0.25 },
+        azimuthDeg: 140,
       },
     ],
   }),
@@ -87,11 +86,11 @@ export const SLEEP_MIXES = {
       {
         pad: { color: WHITE_COLOR, tilt: 0.2, level: 0.68, width: 0.95 },
         environment: { kind: 'fan', amount: 0.45, position: 0.35, restlessness: 0.05 },
-        location: { azimuthDeg: 10, distance: 0.35 },
+        azimuthDeg: 10,
       },
       {
         pad: { color: BROWN_COLOR, tilt: -0.45, level: 0.44, width: 0.75 },
-        location: { azimuthDeg: 200, distance: 0.35 },
+        azimuthDeg: 200,
       },
     ],
   }),
@@ -100,17 +99,17 @@ export const SLEEP_MIXES = {
   nightFlight: composeMix({
     nodes: [
       {
-        pad: { color: BLACK_COLOR, tilt: -0.3, level: 0.56, width: 0.95 },
-        location: { azimuthDeg: 200, distance: 0.35 },
+        pad: { color: BLACK_COLOR, tilt: -0.3, level: 0.5, width: 0.95 },
+        azimuthDeg: 200,
       },
       {
-        pad: { color: BROWN_COLOR, tilt: 0.55, level: 0.62, width: 0.8 },
+        pad: { color: BROWN_COLOR, tilt: 0.55, level: 0.55, width: 0.8 },
         motion: { kind: 'drift', periodSec: 120 },
       },
       {
-        pad: { color: WHITE_COLOR, tilt: -0.7, level: 0.28, width: 0.55 },
+        pad: { color: WHITE_COLOR, tilt: -0.7, level: 0.25, width: 0.55 },
         motion: { kind: 'drift', periodSec: 75 },
-        location: { azimuthDeg: 40, distance: 0.35 },
+        azimuthDeg: 40,
       },
     ],
     music: { key: 9, feel: 'dark', chord: 'fifth', alive: 0, cycleSec: 600 },

@@ -6,14 +6,14 @@ export const UNWIND_MIXES = {
   firstLight: composeMix({
     nodes: [
       {
-        pad: { color: PINK_COLOR, tilt: 0.25, level: 0.62, width: 0.9 },
+        pad: { color: PINK_COLOR, tilt: 0.25, level: 0.58, width: 0.9 },
         environment: { kind: 'birds', amount: 0.65, position: 0.4, restlessness: 0.45 },
-        location: { azimuthDeg: 20, distance: 0.35 },
+        azimuthDeg: 20,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: -0.45, level: 0.5, width: 0.8 },
+        pad: { color: BLUE_COLOR, tilt: -0.45, level: 0.47, width: 0.8 },
         environment: { kind: 'wind', amount: 0.25, position: 0.2, restlessness: 0.3 },
-        location: { azimuthDeg: 310, distance: 0.35 },
+        azimuthDeg: 310,
       },
     ],
     music: { key: 7, feel: 'bright', chord: 'ninth', alive: 0.45 },
@@ -23,18 +23,18 @@ export const UNWIND_MIXES = {
   campfire: composeMix({
     nodes: [
       {
-        pad: { color: BROWN_COLOR, tilt: 0, level: 0.7, width: 1 },
-        environment: { kind: 'fire', amount: 0.6, position: 0.2, restlessness: 0.45 },
+        pad: { color: BROWN_COLOR, tilt: -0.05, level: 0.7, width: 1 },
+        environment: { kind: 'fire', amount: 0.6, position: 0.35, restlessness: 0.35 },
       },
       {
-        pad: { color: VIOLET_COLOR, tilt: 0.6, level: 0.42, width: 0.6 },
+        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.5, width: 0.6 },
         environment: { kind: 'crickets', amount: 0.5, position: 0.55, restlessness: 0.4 },
-        location: { azimuthDeg: 145, distance: 0.35 },
+        azimuthDeg: 145,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: -0.6, level: 0.38, width: 0.65 },
+        pad: { color: BLUE_COLOR, tilt: -0.6, level: 0.44, width: 0.65 },
         environment: { kind: 'water', amount: 0.35, position: 0.75, restlessness: 0.3 },
-        location: { azimuthDeg: 285, distance: 0.35 },
+        azimuthDeg: 285,
       },
     ],
   }),
@@ -43,14 +43,14 @@ export const UNWIND_MIXES = {
   templeGarden: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: -0.25, level: 0.6, width: 0.85 },
+        pad: { color: BLUE_COLOR, tilt: -0.25, level: 0.66, width: 0.85 },
         environment: { kind: 'water', amount: 0.15, position: 0.25, restlessness: 0.3 },
-        location: { azimuthDeg: 335, distance: 0.35 },
+        azimuthDeg: 335,
       },
       {
-        pad: { color: PINK_COLOR, tilt: 0.45, level: 0.38, width: 0.6 },
+        pad: { color: PINK_COLOR, tilt: 0.45, level: 0.45, width: 0.6 },
         environment: { kind: 'birds', amount: 0.15, position: 0.7, restlessness: 0.2 },
-        location: { azimuthDeg: 110, distance: 0.35 },
+        azimuthDeg: 110,
       },
     ],
     music: { key: 2, feel: 'bowl', voice: 'bowl', chord: 'fifth', alive: 0.5, tuningHz: 432 },
@@ -61,15 +61,15 @@ export const UNWIND_MIXES = {
   openSea: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: -0.15, level: 0.7, width: 1 },
+        pad: { color: BLUE_COLOR, tilt: -0.15, level: 0.6, width: 1 },
         environment: { kind: 'ocean', amount: 0.7, position: 0.2, restlessness: 0.5 },
-        location: { azimuthDeg: 350, distance: 0.35 },
+        azimuthDeg: 350,
       },
       {
-        pad: { color: WHITE_COLOR, tilt: 0.55, level: 0.48, width: 0.7 },
+        pad: { color: WHITE_COLOR, tilt: 0.55, level: 0.41, width: 0.7 },
         environment: { kind: 'wind', amount: 0.45, position: 0.3, restlessness: 0.45 },
         motion: { kind: 'drift', periodSec: 50 },
-        location: { azimuthDeg: 60, distance: 0.35 },
+        azimuthDeg: 60,
       },
     ],
   }),
@@ -78,13 +78,13 @@ export const UNWIND_MIXES = {
   slowOrbit: composeMix({
     nodes: [
       {
-        pad: { color: BROWN_COLOR, tilt: 0.35, level: 0.6, width: 0.6 },
+        pad: { color: BROWN_COLOR, tilt: 0.35, level: 0.54, width: 0.6 },
         motion: { kind: 'orbit', periodSec: 60 },
       },
       {
-        pad: { color: WHITE_COLOR, tilt: -0.5, level: 0.44, width: 0.4 },
+        pad: { color: WHITE_COLOR, tilt: -0.5, level: 0.4, width: 0.4 },
         motion: { kind: 'orbit', periodSec: 97 },
-        location: { azimuthDeg: 180, distance: 0.35 },
+        azimuthDeg: 180,
       },
     ],
     music: { key: 4, feel: 'dark', chord: 'minorNinth', alive: 0.4, width: 1 },
