@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isMixEmpty } from '@/models/mix';
 import { describeMix, getSourceName } from '@/utils/mix-labels';
 import { describeStop } from '@/utils/playback-labels';
 import { useFormatter } from './use-formatter';
-import { useMixStore, usePlaybackStore } from './use-stores';
+import { useIsScreenVisible } from './use-is-screen-visible';
+import { useMixStore, usePlaybackStore, useToastStore } from './use-stores';
 
 /** Returns the name of the mix, or the reason why it is not sounding. */
 export function usePlayerMessage(): { message: string; detail?: string } {
@@ -13,8 +15,17 @@ export function usePlayerMessage(): { message: string; detail?: string } {
   const source = useMixStore((state) => state.source);
   const lastStop = usePlaybackStore((state) => state.lastStop);
   const isRecovering = usePlaybackStore((state) => state.status === 'recovering');
+  const isVisible = useIsScreenVisible();
+  const stopReport = lastStop && describeStop(lastStop, t, formatter);
+  const hasDuplicateToast = useToastStore(({ toast }) => toast !== null && toast.message === stopReport?.message);
+  const dismissToast = useToastStore((state) => state.dismissToast);
 
-  if (lastStop) return describeStop(lastStop, t, formatter);
+  // A toast uses the app's theme, which may be light, and would brighten the room when the timer ends.
+  useEffect(() => {
+    if (isVisible && hasDuplicateToast) dismissToast();
+  }, [isVisible, hasDuplicateToast, dismissToast]);
+
+  if (stopReport) return stopReport;
   if (isRecovering) return { message: t('player.recovering') };
   if (isMixEmpty(mix)) return { message: t('playback.emptyMix'), detail: t('playback.emptyMixHint') };
   return { message: source ? getSourceName(source, t) : describeMix(mix, t) };

@@ -45,10 +45,10 @@ export function createSleepTimerController({ engine, stores }: PlaybackContext):
     store.setState({ timer: { kind, endsAtMs, fadeSeconds, heldAtMs: isHeld ? Date.now() : null } });
   }
 
-  function loadTimer(kind: TimerKind, endsAtMs: number): void {
+  function loadTimer(kind: TimerKind, endsAtMs: number, requestedFadeSeconds: number): void {
     const remainingSeconds = (endsAtMs - Date.now()) / 1000;
     // A fade longer than the remaining time would begin with a drop in level.
-    const fadeSeconds = Math.min(store.getState().timerChoice.fadeMinutes * 60, remainingSeconds);
+    const fadeSeconds = Math.min(requestedFadeSeconds, remainingSeconds);
     engine.setSleepTimer(remainingSeconds, fadeSeconds);
     publishTimer(kind, endsAtMs, fadeSeconds);
   }
@@ -86,20 +86,24 @@ export function createSleepTimerController({ engine, stores }: PlaybackContext):
     startSleepTimer(changes) {
       const timerChoice = { ...store.getState().timerChoice, ...changes };
       store.setState({ timerChoice });
-      loadTimer(timerChoice.kind, getChoiceEndMs(timerChoice, Date.now()));
+      loadTimer(timerChoice.kind, getChoiceEndMs(timerChoice, Date.now()), timerChoice.fadeMinutes * 60);
     },
 
     setSleepTimerFade(fadeMinutes) {
       store.setState({ timerChoice: { ...store.getState().timerChoice, fadeMinutes } });
       const timer = getUnexpiredTimer();
-      if (timer) loadTimer(timer.kind, measureEndMs(timer));
+      if (timer) loadTimer(timer.kind, measureEndMs(timer), fadeMinutes * 60);
     },
 
     extendSleepTimer() {
       const timer = getUnexpiredTimer();
       if (!timer) return;
       const latestEndMs = Date.now() + TIMER_SECONDS_RANGE.maximum * 1000;
-      loadTimer(timer.kind, Math.min(measureEndMs(timer) + TIMER_EXTENSION_SECONDS * 1000, latestEndMs));
+      loadTimer(
+        timer.kind,
+        Math.min(measureEndMs(timer) + TIMER_EXTENSION_SECONDS * 1000, latestEndMs),
+        timer.fadeSeconds,
+      );
     },
 
     cancelSleepTimer() {

@@ -1,5 +1,6 @@
 import { isMixEmpty } from '@/models/mix';
 import { createPlaybackStop, type PlaybackStop, type StopCause } from '@/models/playback-stop';
+import type { OutputStopReason } from '@/services/engine/audio-host';
 import type { EngineStopReason } from '@/services/engine/engine';
 import type { PlaybackStatus } from '@/stores/playback-store';
 import { captureResult } from '@/utils/result';
@@ -35,6 +36,8 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
   /** Incremented by each status change, so that an asynchronous start detects that it was superseded. */
   let statusSerial = 0;
   let isInterruptionActive = false;
+  /** A stop that arrived during the pending start. It may describe the previous stream or the new one. */
+  let concurrentStop: OutputStopReason | null = null;
   let keepsControlsAfterFade = true;
 
   function hasStatus(...statuses: PlaybackStatus[]): boolean {
@@ -43,6 +46,7 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
 
   function setStatus(status: PlaybackStatus, lastStop: PlaybackStop | null = null): number {
     const serial = ++statusSerial;
+    concurrentStop = null;
     stores.playback.setState({ status, isPlaying: status === 'starting' || status === 'playing', lastStop });
     return serial;
   }
@@ -81,10 +85,14 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
 
   async function startOutput(onRefused: () => void): Promise<void> {
     const serial = setStatus('starting');
+    const { mixWithOthers } = stores.output.getState();
     const result = await captureResult(() => engine.start());
     if (serial !== statusSerial) return;
     if (!result.ok) return onRefused();
+    if (concurrentStop === 'interrupted') return startOutput(onRefused);
     isInterruptionActive = false;
+    if (concurrentStop) return handleFailure();
+    if (mixWithOthers !== stores.output.getState().mixWithOthers) return resumeOutput();
     health.recordStart();
     setStatus('playing');
   }
@@ -145,8 +153,7 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
     else if (reason === 'headphonesRemoved') stopWithCause('deviceDisconnected');
     else if (reason === 'focusLost') stopWithCause('otherApp');
     else if (reason === 'mediaServicesReset') stopWithCause('audioFailed');
-    // The remaining reasons describe one stream. In any other status, that stream is already being replaced.
-    else if (!hasStatus('playing')) return;
+    else if (!hasStatus('playing')) concurrentStop ??= reason;
     else if (reason === 'finished') stopWithCause('timerEnded');
     else handleFailure({ isRoutine: reason === 'configurationChanged' });
   }
@@ -160,8 +167,8 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
     if (hasStatus('stopping')) finishFadeOut();
     if (hasStatus('paused')) return;
     isInterruptionActive = true;
-    // A pending start either succeeds, which ends the interruption, or is refused.
-    if (!hasStatus('starting')) awaitInterruptionEnd();
+    if (hasStatus('starting')) concurrentStop = 'interrupted';
+    else awaitInterruptionEnd();
   });
 
   engine.addListener('interruptionEnded', (shouldResume) => {
@@ -189,7 +196,7 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
   });
 
   stores.output.subscribe(({ mixWithOthers }, previous) => {
-    if (mixWithOthers !== previous.mixWithOthers && hasStatus('starting', 'playing')) void resumeOutput();
+    if (mixWithOthers !== previous.mixWithOthers && hasStatus('playing')) void resumeOutput();
   });
 
   return {

@@ -6,6 +6,11 @@ import { SimulatedAudioHost } from './simulated-audio-host';
 
 const SEED = 1;
 
+/** The part of a synthesizer instance that output uses. */
+export interface OutputSynth extends Pick<SynthInstance, 'parameters' | 'status' | 'left' | 'right'> {
+  exports: Pick<SynthInstance['exports'], 'applyParameters' | 'setHeadYaw' | 'renderBlock' | 'isFinished'>;
+}
+
 /** An `AudioHost` over the compiled synthesizer. Audio time passes only in `renderSeconds`. */
 export class WasmAudioHost extends SimulatedAudioHost {
   /** Makes `startOutput` reject. */
@@ -14,7 +19,7 @@ export class WasmAudioHost extends SimulatedAudioHost {
   isStalled = false;
   /** The microphone's instance, while the microphone is on. */
   analyzer: SynthInstance | null = null;
-  private synth: SynthInstance | null = null;
+  private synth: OutputSynth | null = null;
   private isSynthDiscarded = false;
   private unreadParameters: Float64Array | null = null;
 
@@ -57,10 +62,13 @@ export class WasmAudioHost extends SimulatedAudioHost {
     return audio;
   }
 
+  protected createSynth(): OutputSynth {
+    return createSynthInstance(loadSynthModule(), HOST_SAMPLE_RATE, SEED);
+  }
+
   protected openStream(): void {
     if (this.isOutputBroken) throw new Error('The output stream could not be opened.');
-    if (!this.synth || this.isSynthDiscarded)
-      this.synth = createSynthInstance(loadSynthModule(), HOST_SAMPLE_RATE, SEED);
+    if (!this.synth || this.isSynthDiscarded) this.synth = this.createSynth();
     this.isSynthDiscarded = false;
   }
 
@@ -73,7 +81,7 @@ export class WasmAudioHost extends SimulatedAudioHost {
     this.unreadParameters = null;
   }
 
-  private renderBlock(synth: SynthInstance): void {
+  private renderBlock(synth: OutputSynth): void {
     if (this.unreadParameters) {
       synth.parameters.set(this.unreadParameters);
       synth.exports.applyParameters();

@@ -33,7 +33,7 @@ export function TimerForm({ onStarted }: TimerFormProps): ReactNode {
           label={t('sleepTimer.kind')}
           options={TIMER_KINDS.map((value) => ({ value, label: t(`sleepTimer.kinds.${value}`) }))}
           value={kind}
-          onChange={setKind}
+          onChange={(nextKind) => setKind(nextKind)}
         />
         {kind === 'duration' && (
           <DurationGrid

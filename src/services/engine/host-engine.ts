@@ -27,8 +27,6 @@ export function createHostEngine(host: AudioHost): Engine {
   };
   let timer = { serial: -1, remainingSeconds: 0, fadeSeconds: TIMER_FADE_SECONDS_RANGE.defaultValue };
   let output = DEFAULT_OUTPUT_SETTINGS;
-  let isOutputRunning = false;
-  let isHeadTrackingOn = false;
 
   function readStatusValue(index: Status): number {
     host.readStatus(status);
@@ -45,20 +43,6 @@ export function createHostEngine(host: AudioHost): Engine {
 
   function countOutput(): void {
     events.emitEvent('outputCounted', takeFrameCount(Status.AudibleFrameCount) / HOST_SAMPLE_RATE);
-  }
-
-  /** The motion sensors drain the headphones' battery, so they run only during output. */
-  function switchHeadTracking(): void {
-    const isOn = isOutputRunning && output.mode === 'headTracked';
-    if (isOn === isHeadTrackingOn) return;
-    isHeadTrackingOn = isOn;
-    void captureResult(() => host.setHeadTrackingEnabled(isOn));
-  }
-
-  function setOutputRunning(isRunning: boolean): void {
-    isOutputRunning = isRunning;
-    monitor.setOutputRunning(isRunning);
-    switchHeadTracking();
   }
 
   function getSleepTimerSeconds(): number {
@@ -80,12 +64,12 @@ export function createHostEngine(host: AudioHost): Engine {
 
   async function stopOutput(keepControls: boolean): Promise<void> {
     await captureResult(() => host.stopOutput(keepControls));
-    setOutputRunning(false);
+    monitor.setOutputRunning(false);
     countOutput();
   }
 
   host.addListener('audioOutputStopped', ({ reason }) => {
-    setOutputRunning(false);
+    monitor.setOutputRunning(false);
     countOutput();
     if (reason === 'interrupted') events.emitEvent('interrupted');
     else events.emitEvent('stopped', reason);
@@ -109,7 +93,7 @@ export function createHostEngine(host: AudioHost): Engine {
         setSleepTimer(getSleepTimerSeconds(), timer.fadeSeconds);
       });
       await host.startOutput(output.mixWithOthers);
-      setOutputRunning(true);
+      monitor.setOutputRunning(true);
     },
 
     stop: ({ keepControls }) => void stopOutput(keepControls),
@@ -127,9 +111,11 @@ export function createHostEngine(host: AudioHost): Engine {
     setEqualizer: (equalizer) => writer.updateParameters((parameters) => encodeEqualizer(parameters, equalizer)),
 
     setOutput(nextOutput) {
+      if (nextOutput.mode !== output.mode) {
+        void captureResult(() => host.setHeadTrackingEnabled(nextOutput.mode === 'headTracked'));
+      }
       output = nextOutput;
       writer.updateParameters((parameters) => encodeOutput(parameters, output));
-      switchHeadTracking();
     },
 
     batchChanges: (applyChanges) => writer.updateParameters(applyChanges),

@@ -1,0 +1,30 @@
+import { expect, it, vi } from 'vitest';
+import { startRuntime } from '../../test/support/start-runtime';
+
+async function startRainRuntime() {
+  const runtime = await startRuntime();
+  const nodeId = runtime.stores.mix.getState().addNode({ env: 'rain' });
+  return { ...runtime, nodeId, engine: runtime.services.engine };
+}
+
+it('describes an unsaved mix', async () => {
+  const { engine } = await startRainRuntime();
+
+  expect(engine.nowPlaying).toEqual({ title: 'Rain', subtitle: 'Lullglass' });
+});
+
+it('follows the language', async () => {
+  const { engine, i18n, stores } = await startRainRuntime();
+  i18n.addResource('de', 'translation', 'mixSounds.environments.rain', 'Regen');
+  stores.prefs.getState().updatePrefs({ language: 'de' });
+
+  await vi.waitFor(() => expect(engine.nowPlaying.title).toBe('Regen'));
+});
+
+it('does not update the system controls for an edit that keeps the text', async () => {
+  const { engine, stores, nodeId } = await startRainRuntime();
+  const setNowPlaying = vi.spyOn(engine, 'setNowPlaying');
+  stores.mix.getState().updateNode(nodeId, { level: 0.2 });
+
+  expect(setNowPlaying).not.toHaveBeenCalled();
+});
