@@ -27,10 +27,12 @@ export class HalfBandUpsampler {
     let oddOutput: number = this.oddOutput;
     for (let index: i32 = 0; index < inputLength; index++) {
       const sample: number = input[index];
-      const nextEven: number = FIRST_EVEN_COEFFICIENT * (sample - evenIntermediate) + previousInput;
-      const nextOdd: number = FIRST_ODD_COEFFICIENT * (sample - oddIntermediate) + previousInput;
-      evenOutput = SECOND_EVEN_COEFFICIENT * (nextEven - evenOutput) + evenIntermediate;
-      oddOutput = SECOND_ODD_COEFFICIENT * (nextOdd - oddOutput) + oddIntermediate;
+      // Each recursive term comes last, which shortens the dependency chain between frames.
+      const nextEven: number =
+        FIRST_EVEN_COEFFICIENT * sample + previousInput - FIRST_EVEN_COEFFICIENT * evenIntermediate;
+      const nextOdd: number = FIRST_ODD_COEFFICIENT * sample + previousInput - FIRST_ODD_COEFFICIENT * oddIntermediate;
+      evenOutput = SECOND_EVEN_COEFFICIENT * nextEven + evenIntermediate - SECOND_EVEN_COEFFICIENT * evenOutput;
+      oddOutput = SECOND_ODD_COEFFICIENT * nextOdd + oddIntermediate - SECOND_ODD_COEFFICIENT * oddOutput;
       previousInput = sample;
       evenIntermediate = nextEven;
       oddIntermediate = nextOdd;

@@ -39,7 +39,7 @@ export class Music {
 
   /** Call when playback starts from silence. Drops the notes of settings that changed during the pause. */
   jumpToTargets(): void {
-    this.modulation.advanceTick(this.controls, false);
+    this.modulation.jumpToTargets(this.controls);
     if (!this.controls.needsRestart && this.controls.isOn) return;
     this.sequencer.pool.stopNotes();
     this.isSounding = false;
@@ -73,7 +73,8 @@ export class Music {
 
   private advanceTick(): void {
     this.remainingTickBlockCount = TICK_BLOCK_COUNT;
-    this.modulation.advanceTick(this.controls, this.isSounding);
+    if (!this.isSounding) this.modulation.jumpToTargets(this.controls);
+    this.modulation.advanceTick(this.controls);
     this.sequencer.advanceTime(this.modulation.tickSeconds);
     this.isSounding = this.sequencer.pool.hasSoundingNote();
     this.mixer.removeOscillators();

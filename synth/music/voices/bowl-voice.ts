@@ -77,7 +77,8 @@ export class BowlVoice {
       mode.ringingGain = index === 0 ? ENTRY_GAIN : 0;
       mode.smoothedGain = 0;
       const beatHz: number = MODE_BEAT_RATIOS[index] * this.random.nextInRange(MIN_BEAT_HZ, MAX_BEAT_HZ);
-      mode.pair.startBeating(note.isPannedLeft === (index % 2 === 0), beatHz, BEAT_DEPTH);
+      const phaseRadians: number = modulation.getStartPhaseRadians(fundamentalHz * mode.frequencyRatio);
+      mode.pair.startBeating(phaseRadians, note.isPannedLeft === (index % 2 === 0), beatHz, BEAT_DEPTH);
     }
     if (isChime) this.strikeModes(this.random.nextInRange(MIN_CHIME_GAIN, MAX_CHIME_GAIN));
   }

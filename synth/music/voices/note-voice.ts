@@ -34,13 +34,13 @@ export class NoteVoice {
   addPartials(chord: Chord, modulation: Modulation, mixer: PartialMixer): void {
     const note: Note = this.note;
     if (!note.isSounding()) return;
-    const pitch: number = note.tunedPitch + this.advanceVibrato(modulation);
-    const fundamentalHz: number = modulation.tuningHz * convertSemitonesToRatio(pitch - REFERENCE_PITCH);
+    const centerHz: number = modulation.tuningHz * convertSemitonesToRatio(note.tunedPitch - REFERENCE_PITCH);
+    const fundamentalHz: number = centerHz * convertSemitonesToRatio(this.advanceVibrato(modulation));
     if (note.role === NoteRole.Chime || (note.isChordNote() && note.voice === MusicVoiceKind.Bowl)) {
-      if (note.isStarting) this.bowl.startNote(note, fundamentalHz, chord, modulation);
+      if (note.isStarting) this.bowl.startNote(note, centerHz, chord, modulation);
       this.bowl.addPartials(note, fundamentalHz, modulation, mixer);
     } else {
-      if (note.isStarting) this.pad.startNote(note, fundamentalHz);
+      if (note.isStarting) this.pad.startNote(note, centerHz, modulation);
       this.pad.addPartials(note, fundamentalHz, modulation, mixer);
     }
   }

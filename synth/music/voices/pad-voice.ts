@@ -12,9 +12,9 @@ const HARMONIC_GAINS: number[] = [1, 0.55, 0.36, 0.27, 0.13, 0.17, 0.13];
 export const PAD_PARTIAL_COUNT: i32 = 7;
 const MELODY_PARTIAL_COUNT: i32 = 4;
 
-const BASS_GAIN: number = 0.026;
-const UPPER_GAIN: number = 0.021;
-const MELODY_GAIN: number = 0.022;
+const BASS_GAIN: number = 0.024;
+const UPPER_GAIN: number = 0.0192;
+const MELODY_GAIN: number = 0.02;
 const MAX_HARMONIC_GAIN: number = 0.007;
 
 const SWELL_SECONDS: number = 7;
@@ -63,7 +63,7 @@ export class PadVoice {
     }
   }
 
-  startNote(note: Note, fundamentalHz: number): void {
+  startNote(note: Note, fundamentalHz: number, modulation: Modulation): void {
     this.partialCount = PAD_PARTIAL_COUNT;
     if (note.role === NoteRole.Melody) this.partialCount = MELODY_PARTIAL_COUNT;
     if (note.role === NoteRole.Harmonic) this.partialCount = 1;
@@ -71,14 +71,26 @@ export class PadVoice {
       const partial: PadPartial = this.partials[index];
       const isEven: boolean = HARMONIC_NUMBERS[index] % 2 === 0;
       partial.baseGain = HARMONIC_GAINS[index] * (isEven ? getFeel(note.feel).evenHarmonicGain : 1);
-      const hzPerCent: number = fundamentalHz * partial.harmonicNumber * FREQUENCY_FRACTION_PER_CENT;
+      const frequencyHz: number = fundamentalHz * partial.harmonicNumber;
+      const phaseRadians: number = modulation.getStartPhaseRadians(frequencyHz);
+      const hzPerCent: number = frequencyHz * FREQUENCY_FRACTION_PER_CENT;
       if (index > 0) {
         const detuneCents: number = this.random.nextInRange(MIN_CHORUS_CENTS, MAX_CHORUS_CENTS);
-        partial.pair.startBeating(note.isPannedLeft !== isEven, detuneCents * hzPerCent, CHORUS_BEAT_DEPTH);
+        partial.pair.startBeating(
+          phaseRadians,
+          note.isPannedLeft !== isEven,
+          detuneCents * hzPerCent,
+          CHORUS_BEAT_DEPTH,
+        );
       } else if (note.role === NoteRole.Bass) {
-        partial.pair.startCentered();
+        partial.pair.startCentered(phaseRadians);
       } else {
-        partial.pair.startBeating(note.isPannedLeft, FUNDAMENTAL_DETUNE_CENTS * hzPerCent, FUNDAMENTAL_BEAT_DEPTH);
+        partial.pair.startBeating(
+          phaseRadians,
+          note.isPannedLeft,
+          FUNDAMENTAL_DETUNE_CENTS * hzPerCent,
+          FUNDAMENTAL_BEAT_DEPTH,
+        );
       }
     }
   }

@@ -18,20 +18,19 @@ export class PartialPair {
   }
 
   /** The secondary oscillator is `beatHz` sharp or flat, at `beatDepth` times the primary's gain. */
-  startBeating(isPrimaryLeft: boolean, beatHz: number, beatDepth: number): void {
+  startBeating(phaseRadians: number, isPrimaryLeft: boolean, beatHz: number, beatDepth: number): void {
     this.isPrimaryLeft = isPrimaryLeft;
     this.detuneHz = this.random.nextBipolar() < 0 ? -beatHz : beatHz;
     this.primaryGain = 1 / Math.sqrt(1 + beatDepth * beatDepth);
     this.secondaryGain = beatDepth * this.primaryGain;
-    this.primary.resetState(this.random.nextInRange(0, TWO_PI));
+    this.primary.resetState(phaseRadians);
     this.secondary.resetState(this.random.nextInRange(0, TWO_PI));
   }
 
   /** Makes both oscillators identical, which centers the partial. */
-  startCentered(): void {
-    this.startBeating(true, 0, 1);
-    this.primary.resetState(0);
-    this.secondary.resetState(0);
+  startCentered(phaseRadians: number): void {
+    this.startBeating(phaseRadians, true, 0, 1);
+    this.secondary.resetState(phaseRadians);
   }
 
   /** `beatRatio` multiplies the beat rate. */
