@@ -1,7 +1,7 @@
 import { Random } from '../../dsp/random';
 import { Environment, EnvironmentControls } from '../environment';
+import { FullRateBus } from '../shared/full-rate-bus';
 import { Intensity, IntensityResponse } from '../shared/intensity';
-import { MidSideBus } from '../shared/mid-side-bus';
 import { Crackle } from './crackle';
 import { Hiss } from './hiss';
 import { Roar } from './roar';
@@ -18,19 +18,19 @@ const RESPONSE: IntensityResponse = {
 /** A wood fire: the roar of its flames, the hiss and sizzle of its sap, and clustered crackle. */
 export class Fire implements Environment {
   private readonly intensity: Intensity;
-  private readonly bus: MidSideBus;
+  private readonly bus: FullRateBus;
   private readonly roar: Roar;
   private readonly hiss: Hiss;
   private readonly sizzle: Sizzle;
   private readonly crackle: Crackle;
 
   constructor(sampleRate: number, random: Random) {
-    const bus: MidSideBus = new MidSideBus(sampleRate, 2);
+    const bus: FullRateBus = new FullRateBus(sampleRate);
     this.bus = bus;
     this.intensity = new Intensity(sampleRate, RESPONSE, random.createStream());
-    this.roar = new Roar(sampleRate, bus, random.createStream());
-    this.hiss = new Hiss(sampleRate, bus, random.createStream());
-    this.sizzle = new Sizzle(sampleRate, random.createStream());
+    this.roar = new Roar(bus, random.createStream());
+    this.hiss = new Hiss(bus, random.createStream());
+    this.sizzle = new Sizzle(bus, random.createStream());
     this.crackle = new Crackle(sampleRate, random.createStream());
   }
 
@@ -39,8 +39,8 @@ export class Fire implements Environment {
     intensity.advanceBlock(controls);
     this.roar.addBlock(controls, intensity);
     this.hiss.addBlock(controls, intensity);
+    this.sizzle.addBlock(controls, intensity);
     this.bus.flushBlock(mid, side);
-    this.sizzle.addBlock(controls, intensity, mid, side);
     this.crackle.addBlock(controls, intensity, mid, side);
   }
 }

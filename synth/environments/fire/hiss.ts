@@ -4,20 +4,17 @@ import { Fluctuation } from '../shared/fluctuation';
 import { Intensity } from '../shared/intensity';
 import { MidSideBus } from '../shared/mid-side-bus';
 import { ModulatedBand } from '../shared/modulated-band';
-import { getAbsorptionGain } from '../shared/source-field';
 
-const CENTER_HZ: number = 3000;
+const CENTER_HZ: number = 1800;
 const CENTER_RATE_HZ: number = 0.3;
 const CENTER_DEPTH: number = 0.3;
-const QUALITY_FACTOR: number = 0.3;
+const QUALITY_FACTOR: number = 0.21;
 const SHELF_HZ: number = 1200;
-/** The frequency whose absorption sets the gain of the shelf. */
-const ABSORPTION_HZ: number = 5000;
-const AMPLITUDE: number = 0.008;
+const AMPLITUDE: number = 0.0075;
 const PRESSURE_RATE_HZ: number = 0.7;
-const PRESSURE_DEPTH: number = 0.35;
-const SPUTTER_RATE_HZ: number = 20;
-const SPUTTER_DEPTH: number = 0.3;
+const PRESSURE_DEPTH: number = 0.29;
+const SPUTTER_RATE_HZ: number = 16;
+const SPUTTER_DEPTH: number = 0.44;
 
 /** Steam and gas that escape from the wood, at a pressure that rises and falls. */
 export class Hiss {
@@ -25,16 +22,16 @@ export class Hiss {
   private readonly centerOffset: Fluctuation;
   private readonly pressure: Fluctuation;
 
-  constructor(sampleRate: number, bus: MidSideBus, random: Random) {
+  constructor(bus: MidSideBus, random: Random) {
     this.band = new ModulatedBand(bus, SPUTTER_RATE_HZ, random);
-    this.centerOffset = new Fluctuation(sampleRate, CENTER_RATE_HZ, random);
-    this.pressure = new Fluctuation(sampleRate, PRESSURE_RATE_HZ, random);
+    this.centerOffset = new Fluctuation(bus.outputSampleRate, CENTER_RATE_HZ, random);
+    this.pressure = new Fluctuation(bus.outputSampleRate, PRESSURE_RATE_HZ, random);
   }
 
   addBlock(controls: EnvironmentControls, intensity: Intensity): void {
     const level: number = AMPLITUDE * intensity.gain * (1 + PRESSURE_DEPTH * this.pressure.nextValue());
     this.band.setResonance(CENTER_HZ * (1 + CENTER_DEPTH * this.centerOffset.nextValue()), QUALITY_FACTOR);
-    this.band.setHighShelf(SHELF_HZ, getAbsorptionGain(ABSORPTION_HZ, controls.position));
+    this.band.setAbsorptionShelf(SHELF_HZ, 1, controls.position);
     this.band.addModulatedBlock(level, level, SPUTTER_DEPTH);
   }
 }

@@ -6,13 +6,13 @@ import { Intensity } from '../shared/intensity';
 import { MidSideBus } from '../shared/mid-side-bus';
 import { ModulatedBand } from '../shared/modulated-band';
 
-const CENTER_HZ: number = 100;
-const QUALITY_FACTOR: number = 0.8;
-const CUTOFF_HZ: number = 300;
-const AMPLITUDE: number = 0.08;
-const FLICKER_RATE_HZ: number = 9;
+const CENTER_HZ: number = 68;
+const QUALITY_FACTOR: number = 1.2;
+const CUTOFF_HZ: number = 210;
+const AMPLITUDE: number = 0.085;
+const FLICKER_RATE_HZ: number = 16;
 const MIN_FLICKER_DEPTH: number = 0.25;
-const MAX_FLICKER_DEPTH: number = 0.6;
+const MAX_FLICKER_DEPTH: number = 0.68;
 const FLARE_RATE_HZ: number = 2.5;
 /** The peak change of the natural logarithm of the cutoff. */
 const FLARE_LOG_DEPTH: number = 0.5;
@@ -22,9 +22,9 @@ export class Roar {
   private readonly band: ModulatedBand;
   private readonly flares: Fluctuation;
 
-  constructor(sampleRate: number, bus: MidSideBus, random: Random) {
+  constructor(bus: MidSideBus, random: Random) {
     this.band = new ModulatedBand(bus, FLICKER_RATE_HZ, random);
-    this.flares = new Fluctuation(sampleRate, FLARE_RATE_HZ, random);
+    this.flares = new Fluctuation(bus.outputSampleRate, FLARE_RATE_HZ, random);
     this.band.setResonance(CENTER_HZ, QUALITY_FACTOR);
   }
 

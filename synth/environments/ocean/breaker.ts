@@ -4,36 +4,33 @@ import { EnvironmentControls } from '../environment';
 import { Fluctuation } from '../shared/fluctuation';
 import { MidSideBus } from '../shared/mid-side-bus';
 import { ModulatedBand } from '../shared/modulated-band';
-import { getAbsorptionGain } from '../shared/source-field';
 import { StereoPower } from './surf-levels';
 
 // Larger waves trap larger bubbles.
-const SMALL_WAVE_CENTER_HZ: number = 650;
-const LARGE_WAVE_CENTER_HZ: number = 430;
-const QUALITY_FACTOR: number = 0.7;
-const CENTER_RATE_HZ: number = 2;
-const CENTER_DEPTH: number = 0.15;
+const SMALL_WAVE_CENTER_HZ: number = 690;
+const LARGE_WAVE_CENTER_HZ: number = 390;
+const QUALITY_FACTOR: number = 0.8;
+const CENTER_RATE_HZ: number = 3.7;
+const CENTER_DEPTH: number = 0.12;
 const SHELF_HZ: number = 1200;
-/** The frequency whose absorption sets the gain of the shelf. */
-const ABSORPTION_HZ: number = 4000;
-const AMPLITUDE: number = 0.1;
-const MODULATION_RATE_HZ: number = 9;
-const MODULATION_DEPTH: number = 0.2;
+const AMPLITUDE: number = 0.098;
+const MODULATION_RATE_HZ: number = 9.3;
+const MODULATION_DEPTH: number = 0.31;
 
 /** The roar of a collapsing crest. */
 export class Breaker {
   private readonly band: ModulatedBand;
   private readonly centerOffset: Fluctuation;
 
-  constructor(sampleRate: number, bus: MidSideBus, random: Random) {
+  constructor(bus: MidSideBus, random: Random) {
     this.band = new ModulatedBand(bus, MODULATION_RATE_HZ, random);
-    this.centerOffset = new Fluctuation(sampleRate, CENTER_RATE_HZ, random);
+    this.centerOffset = new Fluctuation(bus.outputSampleRate, CENTER_RATE_HZ, random);
   }
 
   addBlock(controls: EnvironmentControls, power: StereoPower): void {
     const centerHz: number = interpolateLinear(SMALL_WAVE_CENTER_HZ, LARGE_WAVE_CENTER_HZ, controls.amount);
     this.band.setResonance(centerHz * (1 + CENTER_DEPTH * this.centerOffset.nextValue()), QUALITY_FACTOR);
-    this.band.setHighShelf(SHELF_HZ, getAbsorptionGain(ABSORPTION_HZ, controls.position));
+    this.band.setAbsorptionShelf(SHELF_HZ, 1, controls.position);
     this.band.addModulatedBlock(
       AMPLITUDE * Math.sqrt(power.left),
       AMPLITUDE * Math.sqrt(power.right),

@@ -3,12 +3,12 @@ import { MidSideBus } from '../shared/mid-side-bus';
 import { ModulatedBand } from '../shared/modulated-band';
 import { StereoPower } from './surf-levels';
 
-const CENTER_HZ: number = 170;
-const QUALITY_FACTOR: number = 0.6;
+const CENTER_HZ: number = 250;
+const QUALITY_FACTOR: number = 0.77;
 const CUTOFF_HZ: number = 600;
-const AMPLITUDE: number = 0.07;
-const MODULATION_RATE_HZ: number = 7;
-const MODULATION_DEPTH: number = 0.3;
+const AMPLITUDE: number = 0.069;
+const MODULATION_RATE_HZ: number = 16;
+const MODULATION_DEPTH: number = 0.45;
 
 /** The low rumble of a wave as it steepens and falls: large clouds of bubbles that oscillate as a whole. */
 export class Swell {

@@ -26,11 +26,11 @@ const FIRST_WAVE_AGE_SECONDS: number = 2;
 const TIDE_RATE_HZ: number = 0.006;
 const TIDE_DEPTH_DB: number = 1;
 // The surf farther along the shore fills the pauses between waves.
-const CALM_DISTANT_LEVEL: number = 0.3;
+const CALM_DISTANT_LEVEL: number = 0.34;
 const RESTLESS_DISTANT_LEVEL: number = 0.13;
 const FAR_DISTANT_GAIN: number = 1.6;
-const DISTANT_SWELL_GAIN: number = 1.5;
-const DISTANT_FOAM_GAIN: number = 0.6;
+const DISTANT_SWELL_GAIN: number = 1.6;
+const DISTANT_FOAM_GAIN: number = 0.57;
 const DISTANT_RATE_HZ: number = 0.6;
 const DISTANT_DEPTH: number = 0.3;
 

@@ -9,8 +9,8 @@ class Stage {
 }
 
 const SWELL: Stage = { startSeconds: 0, attackSeconds: 3, releaseSeconds: 6 };
-const BREAK: Stage = { startSeconds: 1.8, attackSeconds: 0.9, releaseSeconds: 6 };
-const FOAM: Stage = { startSeconds: 2, attackSeconds: 2, releaseSeconds: 7 };
+const BREAK: Stage = { startSeconds: 1.8, attackSeconds: 0.96, releaseSeconds: 5.9 };
+const FOAM: Stage = { startSeconds: 2, attackSeconds: 1.4, releaseSeconds: 6 };
 const BACKWASH: Stage = { startSeconds: 5, attackSeconds: 2.5, releaseSeconds: 6 };
 const LIFETIME_SECONDS: number = 14;
 const MIN_SPEED: number = 0.85;

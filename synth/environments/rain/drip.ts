@@ -1,11 +1,10 @@
 import { BLOCK_FRAME_COUNT } from '../../constants';
 import { interpolateExponential } from '../../dsp/math';
 import { Random } from '../../dsp/random';
-import { EnvironmentControls } from '../environment';
 import { BubblePool } from '../shared/bubble-pool';
 import { ImpactPool } from '../shared/impact-pool';
 import { Intensity } from '../shared/intensity';
-import { drawPan, getAbsorptionGain } from '../shared/source-field';
+import { drawPan } from '../shared/source-field';
 import { PUDDLE, WOOD } from './surfaces';
 
 const MIN_PERIOD_SECONDS: number = 0.5;
@@ -16,11 +15,11 @@ const MIN_DISTANCE_GAIN: number = 0.4;
 const MIN_SIZE_GAIN: number = 0.5;
 /** The chance after each drop that the water finds another edge, so that no rhythm lasts. */
 const RELOCATION_PROBABILITY: number = 0.1;
-const IMPACT_AMPLITUDE: number = 0.6;
+const IMPACT_AMPLITUDE: number = 0.66;
 const PUDDLE_PROBABILITY: number = 0.6;
 /** The chance that a drop into a puddle traps a bubble. */
 const BUBBLE_PROBABILITY: number = 0.35;
-const BUBBLE_AMPLITUDE: number = 0.1;
+const BUBBLE_AMPLITUDE: number = 0.11;
 const BUBBLE_MIN_HZ: number = 1300;
 const BUBBLE_MAX_HZ: number = 3400;
 const BUBBLE_PITCH_RISE: number = 0.07;
@@ -47,23 +46,22 @@ export class Drip {
     this.remainingSeconds = this.periodSeconds * random.nextUnit();
   }
 
-  scheduleBlock(controls: EnvironmentControls, intensity: Intensity): void {
+  scheduleBlock(intensity: Intensity): void {
     // Heavier rain fills the drop sooner, and a gust shakes it loose.
     this.remainingSeconds -= this.blockSeconds * intensity.density * (1 + intensity.gust);
     if (this.remainingSeconds > 0) return;
-    this.startDrop(intensity.gain, controls.position);
+    this.startDrop();
     if (this.random.nextUnit() < RELOCATION_PROBABILITY) this.drawLocation();
     this.remainingSeconds = this.periodSeconds * (1 + PERIOD_JITTER * this.random.nextBipolar());
   }
 
-  private startDrop(gain: number, position: number): void {
-    const level: number = gain * this.distanceGain * this.random.nextInRange(MIN_SIZE_GAIN, 1);
+  private startDrop(): void {
+    const level: number = this.distanceGain * this.random.nextInRange(MIN_SIZE_GAIN, 1);
     const pitch: number = this.pitch + PITCH_JITTER * this.random.nextBipolar();
     this.impacts.startImpact(this.isOverPuddle ? PUDDLE : WOOD, pitch, IMPACT_AMPLITUDE * level, this.pan);
     if (this.isOverPuddle && this.random.nextUnit() < BUBBLE_PROBABILITY) {
       const frequencyHz: number = interpolateExponential(BUBBLE_MIN_HZ, BUBBLE_MAX_HZ, pitch);
-      const amplitude: number = BUBBLE_AMPLITUDE * level * getAbsorptionGain(frequencyHz, position);
-      this.bubbles.startBubble(frequencyHz, BUBBLE_PITCH_RISE, amplitude, this.pan);
+      this.bubbles.startBubble(frequencyHz, BUBBLE_PITCH_RISE, BUBBLE_AMPLITUDE * level, this.pan);
     }
   }
 

@@ -2,9 +2,9 @@ import { BLOCK_FRAME_COUNT } from '../../constants';
 import { Random } from '../../dsp/random';
 import { Environment, EnvironmentControls } from '../environment';
 import { BubblePool } from '../shared/bubble-pool';
+import { FullRateBus } from '../shared/full-rate-bus';
 import { ImpactPool } from '../shared/impact-pool';
 import { Intensity, IntensityResponse } from '../shared/intensity';
-import { MidSideBus } from '../shared/mid-side-bus';
 import { Drip } from './drip';
 import { NearDrops } from './near-drops';
 import { Patter } from './patter';
@@ -12,9 +12,9 @@ import { Wash } from './wash';
 
 const RESPONSE: IntensityResponse = {
   gainDb: 0,
-  amountRangeDb: 4,
+  amountRangeDb: 2,
   positionRangeDb: -1,
-  densityLogRange: 1.3,
+  densityLogRange: 1,
   gustDepth: 0.5,
 };
 const DRIP_COUNT: i32 = 4;
@@ -23,7 +23,7 @@ const IMPACT_VOICE_COUNT: i32 = 16;
 /** Rain in a garden, in layers by distance: wash, patter, near drops and drips. */
 export class Rain implements Environment {
   private readonly intensity: Intensity;
-  private readonly bus: MidSideBus;
+  private readonly bus: FullRateBus;
   private readonly impacts: ImpactPool;
   private readonly bubbles: BubblePool;
   private readonly wash: Wash;
@@ -32,14 +32,14 @@ export class Rain implements Environment {
   private readonly drips: Drip[] = [];
 
   constructor(sampleRate: number, random: Random) {
-    const bus: MidSideBus = new MidSideBus(sampleRate, 2);
+    const bus: FullRateBus = new FullRateBus(sampleRate);
     const impacts: ImpactPool = new ImpactPool(sampleRate, IMPACT_VOICE_COUNT, random.createStream());
     this.bus = bus;
     this.impacts = impacts;
     this.bubbles = new BubblePool(sampleRate, BLOCK_FRAME_COUNT, DRIP_COUNT, random.createStream());
     this.intensity = new Intensity(sampleRate, RESPONSE, random.createStream());
-    this.wash = new Wash(sampleRate, bus, random.createStream());
-    this.patter = new Patter(sampleRate, random.createStream());
+    this.wash = new Wash(bus, random.createStream());
+    this.patter = new Patter(bus, random.createStream());
     this.nearDrops = new NearDrops(sampleRate, impacts, random.createStream());
     for (let index: i32 = 0; index < DRIP_COUNT; index++) {
       this.drips.push(new Drip(sampleRate, impacts, this.bubbles, random.createStream()));
@@ -49,13 +49,14 @@ export class Rain implements Environment {
   renderBlock(controls: EnvironmentControls, mid: Float64Array, side: Float64Array): void {
     const intensity: Intensity = this.intensity;
     intensity.advanceBlock(controls);
-    this.impacts.position = controls.position;
+    this.impacts.setPropagation(controls.position, intensity.gain);
+    this.bubbles.setPropagation(controls.position, intensity.gain);
     this.nearDrops.scheduleBlock(controls, intensity);
-    for (let index: i32 = 0; index < DRIP_COUNT; index++) this.drips[index].scheduleBlock(controls, intensity);
+    for (let index: i32 = 0; index < DRIP_COUNT; index++) this.drips[index].scheduleBlock(intensity);
 
     this.wash.addBlock(controls, intensity);
+    this.patter.addBlock(controls, intensity);
     this.bus.flushBlock(mid, side);
-    this.patter.addBlock(controls, intensity, mid, side);
     this.impacts.addBlock(mid, side);
     this.bubbles.addBlock(mid, side);
   }

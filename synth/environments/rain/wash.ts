@@ -4,46 +4,37 @@ import { EnvironmentControls } from '../environment';
 import { Fluctuation } from '../shared/fluctuation';
 import { Intensity } from '../shared/intensity';
 import { MidSideBus } from '../shared/mid-side-bus';
-import { getAbsorptionGain } from '../shared/source-field';
-import { TurbulenceBand } from '../shared/turbulence-band';
+import { ModulatedBand } from '../shared/modulated-band';
 
-const BODY_CENTER_HZ: number = 300;
-const BODY_QUALITY_FACTOR: number = 0.3;
-const BODY_AMPLITUDE: number = 0.03;
-const HISS_CENTER_HZ: number = 3000;
-const HISS_QUALITY_FACTOR: number = 0.45;
-const HISS_AMPLITUDE: number = 0.025;
-const SHELF_HZ: number = 1200;
-/** The frequency whose absorption sets the gain of the shelves. */
-const ABSORPTION_HZ: number = 5000;
-/** Independent drops add in power, which gives 0.5; the excess is runoff. */
-const DENSITY_EXPONENT: number = 0.55;
+// One very wide band, with a step down from the body of the rain to its hiss.
+const CENTER_HZ: number = 550;
+const QUALITY_FACTOR: number = 0.12;
+const SHELF_HZ: number = 550;
+const SHELF_GAIN: number = 0.25;
+const AMPLITUDE: number = 0.1;
+const MODULATION_RATE_HZ: number = 7;
+const MODULATION_DEPTH: number = 0.12;
 const SWAY_RATE_HZ: number = 0.25;
 const MIN_SWAY_DEPTH: number = 0.03;
 const MAX_SWAY_DEPTH: number = 0.2;
 
 /** Drops too distant and too many to be heard singly. Sheets of them sway between left and right. */
 export class Wash {
-  private readonly body: TurbulenceBand;
-  private readonly hiss: TurbulenceBand;
+  private readonly band: ModulatedBand;
   private readonly sway: Fluctuation;
 
-  constructor(sampleRate: number, bus: MidSideBus, random: Random) {
-    this.body = new TurbulenceBand(bus, random);
-    this.hiss = new TurbulenceBand(bus, random);
-    this.sway = new Fluctuation(sampleRate, SWAY_RATE_HZ, random);
-    this.body.setResonance(BODY_CENTER_HZ, BODY_QUALITY_FACTOR);
-    this.hiss.setResonance(HISS_CENTER_HZ, HISS_QUALITY_FACTOR);
+  constructor(bus: MidSideBus, random: Random) {
+    this.band = new ModulatedBand(bus, MODULATION_RATE_HZ, random);
+    this.sway = new Fluctuation(bus.outputSampleRate, SWAY_RATE_HZ, random);
+    this.band.setResonance(CENTER_HZ, QUALITY_FACTOR);
   }
 
   addBlock(controls: EnvironmentControls, intensity: Intensity): void {
-    const level: number = intensity.gain * Math.pow(intensity.density, DENSITY_EXPONENT);
-    const sway: number =
-      interpolateLinear(MIN_SWAY_DEPTH, MAX_SWAY_DEPTH, controls.restlessness) * this.sway.nextValue();
-    const shelfGain: number = getAbsorptionGain(ABSORPTION_HZ, controls.position);
-    this.body.setHighShelf(SHELF_HZ, shelfGain);
-    this.hiss.setHighShelf(SHELF_HZ, shelfGain);
-    this.body.addBlock(BODY_AMPLITUDE * level, BODY_AMPLITUDE * level);
-    this.hiss.addBlock(HISS_AMPLITUDE * level * (1 + sway), HISS_AMPLITUDE * level * (1 - sway));
+    // The wash grows faster than the single drops do, so that a downpour is smoother than a drizzle.
+    const level: number = AMPLITUDE * intensity.gain * intensity.density;
+    const swayDepth: number = interpolateLinear(MIN_SWAY_DEPTH, MAX_SWAY_DEPTH, controls.restlessness);
+    const sway: number = swayDepth * this.sway.nextValue();
+    this.band.setAbsorptionShelf(SHELF_HZ, SHELF_GAIN, controls.position);
+    this.band.addModulatedBlock(level * (1 + sway), level * (1 - sway), MODULATION_DEPTH);
   }
 }

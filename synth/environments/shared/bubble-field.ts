@@ -2,28 +2,30 @@ import { BLOCK_FRAME_COUNT } from '../../constants';
 import { Random } from '../../dsp/random';
 import { BubblePool } from './bubble-pool';
 import { MidSideBus } from './mid-side-bus';
-import { getAbsorptionGain } from './source-field';
 
-const LARGE_VOICE_COUNT: i32 = 40;
-const SMALL_VOICE_COUNT: i32 = 12;
+const LARGE_VOICE_COUNT: i32 = 28;
+const SMALL_VOICE_COUNT: i32 = 10;
 /** A bubble that starts below this fraction of the bus's rate stays in the upsampler's passband as it rises. */
 const MAX_BUS_FREQUENCY_RATIO: number = 0.25;
-const MAX_PITCH_RISE: number = 0.12;
+const MAX_PITCH_RISE: number = 0.094;
 
 /** Bubbles of all sizes at random depths. Large ones ring for long, so they render on a bus at a low rate. */
 export class BubbleField {
-  /** The listener's position control, which attenuates bubbles by their frequency. */
-  position: number = 0;
   private readonly bus: MidSideBus;
   private readonly random: Random;
   private readonly largeBubbles: BubblePool;
   private readonly smallBubbles: BubblePool;
 
-  constructor(sampleRate: number, bus: MidSideBus, random: Random) {
+  constructor(bus: MidSideBus, random: Random) {
     this.bus = bus;
     this.random = random;
     this.largeBubbles = new BubblePool(bus.sampleRate, bus.frameCount, LARGE_VOICE_COUNT, random);
-    this.smallBubbles = new BubblePool(sampleRate, BLOCK_FRAME_COUNT, SMALL_VOICE_COUNT, random);
+    this.smallBubbles = new BubblePool(bus.outputSampleRate, BLOCK_FRAME_COUNT, SMALL_VOICE_COUNT, random);
+  }
+
+  setPropagation(position: number, gain: number): void {
+    this.largeBubbles.setPropagation(position, gain);
+    this.smallBubbles.setPropagation(position, gain);
   }
 
   startBubble(frequencyHz: number, amplitude: number, pan: number): void {
@@ -32,7 +34,7 @@ export class BubbleField {
     const pitchRise: number = MAX_PITCH_RISE * shallowness * shallowness;
     const isLarge: boolean = frequencyHz < MAX_BUS_FREQUENCY_RATIO * this.bus.sampleRate;
     const pool: BubblePool = isLarge ? this.largeBubbles : this.smallBubbles;
-    pool.startBubble(frequencyHz, pitchRise, amplitude * getAbsorptionGain(frequencyHz, this.position), pan);
+    pool.startBubble(frequencyHz, pitchRise, amplitude, pan);
   }
 
   /** Adds one block to the bus. */

@@ -1,8 +1,9 @@
 import { getAngularFrequency } from '../../dsp/math';
 import { Random } from '../../dsp/random';
+import { getAbsorptionGain } from './source-field';
 import { getAudibleTimeConstantCount, Transient, TransientPool } from './transient-pool';
 
-const RADIATION_DAMPING: number = 0.043;
+const RADIATION_DAMPING: number = 0.063;
 const THERMAL_DAMPING: number = 0.0014;
 
 /** A decaying sinusoid from a two-pole recursion whose first coefficient moves linearly. */
@@ -36,41 +37,37 @@ class Bubble extends Transient {
 }
 
 /** Air bubbles in water. Each rings at its resonance, which rises as the bubble nears the surface. */
-export class BubblePool {
+export class BubblePool extends TransientPool<Bubble> {
   private readonly sampleRate: number;
-  private readonly pool: TransientPool<Bubble>;
   private polarity: number = 1;
 
   constructor(sampleRate: number, blockFrameCount: i32, voiceCount: i32, random: Random) {
+    super(blockFrameCount, random);
     this.sampleRate = sampleRate;
-    this.pool = new TransientPool<Bubble>(blockFrameCount, random);
-    for (let index: i32 = 0; index < voiceCount; index++) this.pool.addVoice(new Bubble());
+    for (let index: i32 = 0; index < voiceCount; index++) this.addVoice(new Bubble());
   }
 
   /** `pitchRise` is the relative rise of `frequencyHz` per time constant. A full pool ignores the bubble. */
   startBubble(frequencyHz: number, pitchRise: number, amplitude: number, pan: number): void {
     const decayPerFrame: number =
       (frequencyHz * (RADIATION_DAMPING + THERMAL_DAMPING * Math.sqrt(frequencyHz))) / this.sampleRate;
-    const timeConstantCount: number = getAudibleTimeConstantCount(amplitude);
+    const level: number = amplitude * getAbsorptionGain(frequencyHz, this.position);
+    const timeConstantCount: number = getAudibleTimeConstantCount(level);
     const frameCount: number = timeConstantCount / decayPerFrame;
-    if (frameCount < 1 || !this.pool.hasIdleVoice()) return;
+    if (frameCount < 1 || !this.hasIdleVoice()) return;
 
     const endFrequencyHz: number = frequencyHz * (1 + pitchRise * timeConstantCount);
     const startCosine: number = Math.cos(getAngularFrequency(frequencyHz, this.sampleRate));
     const endCosine: number = Math.cos(getAngularFrequency(endFrequencyHz, this.sampleRate));
     const poleRadius: number = 1 / (1 + decayPerFrame);
-    const bubble: Bubble = this.pool.activateVoice(frameCount);
+    const bubble: Bubble = this.activateVoice(frameCount);
     bubble.pan = pan;
     bubble.feedback1 = 2 * poleRadius * startCosine;
     bubble.feedback1Step = (2 * poleRadius * (endCosine - startCosine)) / frameCount;
     bubble.feedback2 = -poleRadius * poleRadius;
     bubble.state1 = 0;
-    bubble.state2 = -amplitude * Math.sqrt(1 - startCosine * startCosine) * this.polarity;
+    bubble.state2 = this.polarity * this.gain * level * Math.sqrt(1 - startCosine * startCosine);
     // A decaying sine has a positive mean, so bubbles of one polarity would sum to a DC offset.
     this.polarity = -this.polarity;
-  }
-
-  addBlock(mid: Float64Array, side: Float64Array): void {
-    this.pool.addBlock(mid, side);
   }
 }

@@ -31,15 +31,15 @@ export class BubbleScatter {
     this.arrivals = new PoissonProcess(random);
   }
 
-  /** The arguments scale the population's rate, frequencies and amplitude. */
-  scheduleBlock(density: number, frequencyFactor: number, gain: number): void {
+  /** The arguments scale the population's rate and frequencies. */
+  scheduleBlock(density: number, frequencyFactor: number): void {
     const random: Random = this.random;
     const population: BubblePopulation = this.population;
     const bubbleCount: i32 = this.arrivals.nextEventCount(this.expectedCountPerBlock * density);
     for (let index: i32 = 0; index < bubbleCount; index++) {
       const frequencyHz: number = population.medianHz * Math.exp(population.logDeviation * random.nextNormal());
       const amplitude: number = population.amplitude * drawDistanceGain(random, population.distanceRatio);
-      this.bubbles.startBubble(frequencyFactor * frequencyHz, gain * amplitude, drawPan(random));
+      this.bubbles.startBubble(frequencyFactor * frequencyHz, amplitude, drawPan(random));
     }
   }
 }

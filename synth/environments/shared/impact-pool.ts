@@ -68,18 +68,13 @@ class Impact extends Transient {
 }
 
 /** Clicks, taps and snaps at the output rate. Fresh noise excites each, so no two have the same spectrum. */
-export class ImpactPool {
-  /** The listener's position control, which attenuates impacts by their resonance. */
-  position: number = 0;
+export class ImpactPool extends TransientPool<Impact> {
   private readonly sampleRate: number;
-  private readonly random: Random;
-  private readonly pool: TransientPool<Impact>;
 
   constructor(sampleRate: number, voiceCount: i32, random: Random) {
+    super(BLOCK_FRAME_COUNT, random);
     this.sampleRate = sampleRate;
-    this.random = random;
-    this.pool = new TransientPool<Impact>(BLOCK_FRAME_COUNT, random);
-    for (let index: i32 = 0; index < voiceCount; index++) this.pool.addVoice(new Impact());
+    for (let index: i32 = 0; index < voiceCount; index++) this.addVoice(new Impact());
   }
 
   /** `pitch` in [0, 1] selects the resonance in the range of `material`. A full pool ignores the impact. */
@@ -91,16 +86,16 @@ export class ImpactPool {
       ringSeconds * getAudibleTimeConstantCount(level),
       material.tailSeconds * getAudibleTimeConstantCount(level * material.tailGain * NOISE_RMS),
     );
-    if (durationSeconds === 0 || !this.pool.hasIdleVoice()) return;
+    if (durationSeconds === 0 || !this.hasIdleVoice()) return;
 
     const tangent: number = getPrewarpedFrequency(frequencyHz, this.sampleRate);
     const normalization: number = 1 / (1 + tangent / material.qualityFactor + tangent * tangent);
     const bandwidth: number = (normalization * tangent) / material.qualityFactor;
-    const impact: Impact = this.pool.activateVoice(durationSeconds * this.sampleRate);
+    const impact: Impact = this.activateVoice(durationSeconds * this.sampleRate);
     impact.pan = pan;
     impact.noiseBits = this.random.nextInteger() | 1;
     // The square root makes the impact's energy independent of its bandwidth.
-    impact.burstLevel = level * Math.sqrt(bandwidth) * INTEGER_TO_BIPOLAR;
+    impact.burstLevel = this.gain * level * Math.sqrt(bandwidth) * INTEGER_TO_BIPOLAR;
     impact.burstDecay = this.getDecayFactor(material.burstSeconds);
     impact.tailLevel = impact.burstLevel * material.tailGain;
     impact.tailDecay = this.getDecayFactor(material.tailSeconds);
@@ -108,10 +103,6 @@ export class ImpactPool {
     impact.feedback2 = 2 * bandwidth - 1;
     impact.state1 = 0;
     impact.state2 = 0;
-  }
-
-  addBlock(mid: Float64Array, side: Float64Array): void {
-    this.pool.addBlock(mid, side);
   }
 
   private getDecayFactor(timeConstantSeconds: number): number {

@@ -1,6 +1,6 @@
-import { BLOCK_FRAME_COUNT } from '../../constants';
 import { interpolateLinear } from '../../dsp/math';
 import { Random } from '../../dsp/random';
+import { MidSideBus } from './mid-side-bus';
 import { drawDistanceGain, drawPan } from './source-field';
 
 /** Scales the pulse `x * (1 - x²)²` to a peak of 1. */
@@ -21,15 +21,13 @@ export class TickTexture {
 }
 
 /**
- * Thousands of tiny impacts per second, at the output rate. Each is one dipole pressure pulse, so short that the next
+ * Thousands of tiny impacts per second. Each is one dipole pressure pulse, so short that the next
  * can wait for its end, which spares the cost of voices.
  */
 export class TickTrain {
-  private readonly sampleRate: number;
+  private readonly bus: MidSideBus;
   private readonly random: Random;
   private readonly texture: TickTexture;
-  private phaseStepPerHz: number = 0;
-  private positionGain: number = 1;
   /** The frame, from the start of the next block, at which the current pulse starts or continues. */
   private frameIndex: i32 = 0;
   /** Runs from -1 to 1 during a pulse. */
@@ -38,50 +36,51 @@ export class TickTrain {
   private level: number = 0;
   private pan: number = 0;
 
-  constructor(sampleRate: number, texture: TickTexture, random: Random) {
-    this.sampleRate = sampleRate;
+  constructor(bus: MidSideBus, texture: TickTexture, random: Random) {
+    this.bus = bus;
     this.texture = texture;
     this.random = random;
-    this.setPosition(0);
   }
 
-  /** Distance widens and attenuates the pulses. */
-  setPosition(position: number): void {
+  /**
+   * Adds one block to the bus. `rateHz` is the reciprocal of the mean gap and must be positive. `amplitude` is the
+   * nearest source's peak at `position` 0; a greater position widens and attenuates the pulses.
+   */
+  addBlock(rateHz: number, amplitude: number, position: number): void {
+    const meanGapFrameCount: number = this.bus.sampleRate / rateHz;
     const frequencyFactor: number = interpolateLinear(1, FAR_FREQUENCY_FACTOR, position * position);
-    this.phaseStepPerHz = frequencyFactor / (PULSE_PEAK_FREQUENCY * this.sampleRate);
-    this.positionGain = interpolateLinear(1, FAR_GAIN, position);
-  }
-
-  /** `rateHz` is the reciprocal of the mean gap and must be positive. `amplitude` is the nearest source's peak. */
-  addBlock(rateHz: number, amplitude: number, mid: Float64Array, side: Float64Array): void {
-    const meanGapFrameCount: number = this.sampleRate / rateHz;
-    this.addPulse(mid, side);
+    const phaseStepPerHz: number = frequencyFactor / (PULSE_PEAK_FREQUENCY * this.bus.sampleRate);
+    const nearestAmplitude: number = amplitude * interpolateLinear(1, FAR_GAIN, position);
+    this.addPulse();
     while (this.phase >= 1) {
-      this.schedulePulse(meanGapFrameCount, amplitude * this.positionGain);
-      this.addPulse(mid, side);
+      this.schedulePulse(meanGapFrameCount, phaseStepPerHz, nearestAmplitude);
+      this.addPulse();
     }
-    this.frameIndex -= BLOCK_FRAME_COUNT;
+    this.frameIndex -= this.bus.frameCount;
   }
 
-  private schedulePulse(meanGapFrameCount: number, amplitude: number): void {
+  private schedulePulse(meanGapFrameCount: number, phaseStepPerHz: number, amplitude: number): void {
     const random: Random = this.random;
     const brightness: number = random.nextUnit();
     const frequencyHz: number = interpolateLinear(this.texture.minHz, this.texture.maxHz, brightness * brightness);
     this.frameIndex += Math.floor(meanGapFrameCount * random.nextExponential()) as i32;
-    this.phaseStep = Math.min(frequencyHz * this.phaseStepPerHz, MAX_PHASE_STEP);
+    this.phaseStep = Math.min(frequencyHz * phaseStepPerHz, MAX_PHASE_STEP);
     this.phase = 0.5 * this.phaseStep - 1;
     this.level = PULSE_NORMALIZATION * amplitude * drawDistanceGain(random, this.texture.distanceRatio);
     this.pan = drawPan(random);
   }
 
   /** Adds the current pulse up to its end or the block's. */
-  private addPulse(mid: Float64Array, side: Float64Array): void {
+  private addPulse(): void {
+    const mid: Float64Array = this.bus.mid;
+    const side: Float64Array = this.bus.side;
+    const frameCount: i32 = this.bus.frameCount;
     const phaseStep: number = this.phaseStep;
     const level: number = this.level;
     const pan: number = this.pan;
     let phase: number = this.phase;
     let index: i32 = this.frameIndex;
-    for (; phase < 1 && index < BLOCK_FRAME_COUNT; index++) {
+    for (; phase < 1 && index < frameCount; index++) {
       const window: number = 1 - phase * phase;
       const sample: number = level * phase * window * window;
       mid[index] += sample;

@@ -1,7 +1,7 @@
 import { Random } from '../../dsp/random';
 
 /** A transient ends at this amplitude, where the continuous layers mask its truncation. */
-const MASKED_AMPLITUDE: number = 0.003;
+const MASKED_AMPLITUDE: number = 0.004;
 
 /** Returns the number of time constants in which an exponential decay from `amplitude` becomes inaudible. */
 export function getAudibleTimeConstantCount(amplitude: number): number {
@@ -18,7 +18,9 @@ export abstract class Transient {
 
 /** A fixed set of voices, of which only the active ones cost time. */
 export class TransientPool<Voice extends Transient> {
-  private readonly random: Random;
+  protected readonly random: Random;
+  protected position: number = 0;
+  protected gain: number = 1;
   private readonly blockFrameCount: i32;
   /** The first `activeCount` voices are active. */
   private readonly voices: Voice[] = [];
@@ -29,17 +31,26 @@ export class TransientPool<Voice extends Transient> {
     this.random = random;
   }
 
+  /**
+   * Applies to transients that start later. `position` attenuates them by frequency. `gain` scales them but not their
+   * duration, because the layers that mask their tails scale alike.
+   */
+  setPropagation(position: number, gain: number): void {
+    this.position = position;
+    this.gain = gain;
+  }
+
   /** Allocates, so call it only in constructors. */
-  addVoice(voice: Voice): void {
+  protected addVoice(voice: Voice): void {
     this.voices.push(voice);
   }
 
-  hasIdleVoice(): boolean {
+  protected hasIdleVoice(): boolean {
     return this.activeCount < this.voices.length;
   }
 
   /** Returns an idle voice, which plays `frameCount` frames from a random frame of the next block. */
-  activateVoice(frameCount: number): Voice {
+  protected activateVoice(frameCount: number): Voice {
     const voice: Voice = this.voices[this.activeCount];
     this.activeCount++;
     voice.startIndex = this.random.nextIndex(this.blockFrameCount);

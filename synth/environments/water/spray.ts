@@ -1,28 +1,36 @@
 import { Random } from '../../dsp/random';
 import { EnvironmentControls } from '../environment';
+import { BubbleField } from '../shared/bubble-field';
+import { BubblePopulation, BubbleScatter } from '../shared/bubble-scatter';
 import { Fluctuation } from '../shared/fluctuation';
 import { Intensity } from '../shared/intensity';
+import { MidSideBus } from '../shared/mid-side-bus';
 import { TickTexture, TickTrain } from '../shared/tick-train';
 
-const TEXTURE: TickTexture = { minHz: 3000, maxHz: 10000, distanceRatio: 15 };
-const RATE_HZ: number = 500;
-const AMPLITUDE: number = 0.12;
-const SPLASH_RATE_HZ: number = 14;
-const SPLASH_DEPTH: number = 0.7;
+const DROPLET_TEXTURE: TickTexture = { minHz: 3000, maxHz: 10000, distanceRatio: 10 };
+const DROPLET_RATE_HZ: number = 150;
+const DROPLET_AMPLITUDE: number = 0.25;
+const BUBBLES: BubblePopulation = { rateHz: 250, amplitude: 0.2, distanceRatio: 7, medianHz: 5500, logDeviation: 0.35 };
+const SPLASH_RATE_HZ: number = 25;
+const SPLASH_DEPTH: number = 0.9;
 
-/** Droplets that fall back on the stream, and bubbles that burst on its surface. */
+/** Droplets that fall back on the stream in splashes, and the tiny bubbles that they trap. */
 export class Spray {
-  private readonly ticks: TickTrain;
+  private readonly droplets: TickTrain;
+  private readonly bubbles: BubbleScatter;
   private readonly splashes: Fluctuation;
 
-  constructor(sampleRate: number, random: Random) {
-    this.ticks = new TickTrain(sampleRate, TEXTURE, random);
-    this.splashes = new Fluctuation(sampleRate, SPLASH_RATE_HZ, random);
+  constructor(bus: MidSideBus, bubbles: BubbleField, random: Random) {
+    this.droplets = new TickTrain(bus, DROPLET_TEXTURE, random);
+    this.bubbles = new BubbleScatter(bus.outputSampleRate, BUBBLES, bubbles, random);
+    this.splashes = new Fluctuation(bus.outputSampleRate, SPLASH_RATE_HZ, random);
   }
 
-  addBlock(controls: EnvironmentControls, intensity: Intensity, mid: Float64Array, side: Float64Array): void {
-    const amplitude: number = AMPLITUDE * intensity.gain * (1 + SPLASH_DEPTH * this.splashes.nextValue());
-    this.ticks.setPosition(controls.position);
-    this.ticks.addBlock(RATE_HZ * intensity.density, amplitude, mid, side);
+  scheduleBubbles(intensity: Intensity): void {
+    this.bubbles.scheduleBlock(intensity.density * (1 + SPLASH_DEPTH * this.splashes.nextValue()), 1);
+  }
+
+  addDroplets(controls: EnvironmentControls, intensity: Intensity): void {
+    this.droplets.addBlock(DROPLET_RATE_HZ * intensity.density, DROPLET_AMPLITUDE * intensity.gain, controls.position);
   }
 }

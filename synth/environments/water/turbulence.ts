@@ -4,20 +4,17 @@ import { EnvironmentControls } from '../environment';
 import { Intensity } from '../shared/intensity';
 import { MidSideBus } from '../shared/mid-side-bus';
 import { ModulatedBand } from '../shared/modulated-band';
-import { getAbsorptionGain } from '../shared/source-field';
 import { getFrequencyFactor } from './bubble-size';
 
-const CENTER_HZ: number = 900;
-const QUALITY_FACTOR: number = 0.7;
+const CENTER_HZ: number = 760;
+const QUALITY_FACTOR: number = 0.55;
 const SHELF_HZ: number = 3000;
-const SHELF_GAIN: number = 0.6;
-/** The frequency whose absorption scales `SHELF_GAIN`. */
-const ABSORPTION_HZ: number = 6000;
-const AMPLITUDE: number = 0.02;
+const SHELF_GAIN: number = 0.85;
+const AMPLITUDE: number = 0.034;
 /** The diffuse rush carries farther than single bubbles do. */
 const FAR_GAIN: number = 1.5;
 const EDDY_RATE_HZ: number = 11;
-const EDDY_DEPTH: number = 0.25;
+const EDDY_DEPTH: number = 0.23;
 
 /** The rush of turbulent flow: the bubbles that are too faint to be heard singly. */
 export class Turbulence {
@@ -31,7 +28,7 @@ export class Turbulence {
     const level: number =
       AMPLITUDE * intensity.gain * intensity.density * interpolateLinear(1, FAR_GAIN, controls.position);
     this.band.setResonance(CENTER_HZ * getFrequencyFactor(intensity), QUALITY_FACTOR);
-    this.band.setHighShelf(SHELF_HZ, SHELF_GAIN * getAbsorptionGain(ABSORPTION_HZ, controls.position));
+    this.band.setAbsorptionShelf(SHELF_HZ, SHELF_GAIN, controls.position);
     this.band.addModulatedBlock(level, level, EDDY_DEPTH);
   }
 }
