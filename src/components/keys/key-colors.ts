@@ -1,7 +1,7 @@
 import type { ColorScheme } from '@/constants/themes';
 import { compositeColor, type Palette } from '@/utils/palette';
 
-const DIMMED_WHITE_ALPHA = 0.86;
+const DIMMED_WHITE_ALPHA = 0.55;
 const LIT_TINT_ALPHA = { strong: 0.55, soft: 0.25 };
 
 interface KeyColors {
@@ -14,7 +14,7 @@ interface KeyColors {
 export function getKeyColors(colors: Palette, scheme: ColorScheme, isBlack: boolean, isSelected: boolean): KeyColors {
   if (isSelected) return { fill: colors.primary, litFill: colors.primary, label: colors.onPrimary };
   const isDark = scheme === 'dark';
-  const whiteFill = isDark ? compositeColor(colors.text, DIMMED_WHITE_ALPHA, colors.surface) : colors.background;
+  const whiteFill = isDark ? compositeColor(colors.text, DIMMED_WHITE_ALPHA, colors.muted) : colors.background;
   const blackFill = isDark ? colors.surface : colors.text;
   const fill = isBlack ? blackFill : whiteFill;
   // The accent contrasts with the background, so a key of similar lightness takes less of it under its label.
