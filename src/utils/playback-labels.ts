@@ -21,14 +21,11 @@ export function describeStop(
   return { message, detail: t(`playback.stopCauses.${stop.cause}`) };
 }
 
-/** "44:38", or "7:05:09" from one hour up. */
-export function formatCountdown(totalSeconds: number, formatter: Formatter): string {
-  const hours = secondsToHours(totalSeconds);
-  const minutes = secondsToMinutes(totalSeconds) % 60;
-  const seconds = totalSeconds % 60;
-  const fields = hours > 0 ? [hours, minutes, seconds] : [minutes, seconds];
-  const zero = formatter.formatNumber(0);
-  return fields.map((field, index) => formatter.formatNumber(field).padStart(index === 0 ? 1 : 2, zero)).join(':');
+/** "44:38", or "7 h 5 min" from one hour up, where a colon would suggest a time of day. */
+export function formatCountdown(totalSeconds: number, { formatDuration, formatNumber }: Formatter): string {
+  if (secondsToHours(totalSeconds) > 0) return formatDuration(Math.ceil(totalSeconds / 60) * 60);
+  const seconds = formatNumber(totalSeconds % 60).padStart(2, formatNumber(0));
+  return `${formatNumber(secondsToMinutes(totalSeconds))}:${seconds}`;
 }
 
 /** Says what `timer` does next. */

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, type TextTone } from '@/components/ui/app-text';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
-/** Splits a time into the text before its digits, the digits with their separators, and the text after them. */
-const TIME_PATTERN = /^(\P{Nd}*)(.*\p{Nd})(.*)$/u;
+/** Matches digits with their separators, in group 1, or the text around them, such as "PM" or "min". */
+const TIME_PART_PATTERN = /(\p{Nd}+(?:[:.]\p{Nd}+)*)|\P{Nd}+/gu;
 /** A nested text that sets its own line height would change that of the whole line. */
-const DAY_PERIOD_STYLE = { fontSize: 20, lineHeight: undefined };
+const UNIT_STYLE = { fontSize: 20, lineHeight: undefined };
+const COMPACT_DIGIT_STYLE = { fontSize: 52, lineHeight: 64 };
 
 interface TimeDisplayProps {
   time: string;
@@ -17,7 +19,16 @@ interface TimeDisplayProps {
 
 /** A large time above one line of explanation. */
 export function TimeDisplay({ time, spokenTime, caption, tone }: TimeDisplayProps): ReactNode {
-  const [, prefix, digits, suffix] = TIME_PATTERN.exec(time) ?? [];
+  const { isCompact } = useWindowLayout();
+  const parts = Array.from(
+    time.matchAll(TIME_PART_PATTERN),
+    (match) =>
+      match[1] ?? (
+        <AppText key={match.index} variant="paragraph" tone={tone} maxFontSizeMultiplier={1} style={UNIT_STYLE}>
+          {match[0]}
+        </AppText>
+      ),
+  );
 
   return (
     <View>
@@ -26,18 +37,10 @@ export function TimeDisplay({ time, spokenTime, caption, tone }: TimeDisplayProp
         variant="display"
         tone={tone}
         align="center"
-        numberOfLines={1}
-        adjustsFontSizeToFit
         maxFontSizeMultiplier={1}
-        style={{ fontVariant: ['tabular-nums'] }}
+        style={[{ fontVariant: ['tabular-nums'] }, isCompact && COMPACT_DIGIT_STYLE]}
       >
-        <AppText variant="paragraph" tone={tone} style={DAY_PERIOD_STYLE}>
-          {prefix}
-        </AppText>
-        {digits}
-        <AppText variant="paragraph" tone={tone} style={DAY_PERIOD_STYLE}>
-          {suffix}
-        </AppText>
+        {parts}
       </AppText>
       <AppText variant="paragraph" tone="muted" align="center">
         {caption}

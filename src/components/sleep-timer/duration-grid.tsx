@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -11,7 +12,13 @@ interface DurationGridProps {
 }
 
 export function DurationGrid({ lastMinutes, onSelect }: DurationGridProps): ReactNode {
-  const formatter = useFormatter();
+  const { t } = useTranslation();
+  const { formatDuration, formatNumber } = useFormatter();
+
+  /** Uses one unit, because "1 h 30 min" does not fit on a small phone. */
+  function formatLabel(minutes: number): string {
+    return minutes % 60 === 0 ? formatDuration(minutes * 60) : t('units.minutes', { minutes: formatNumber(minutes) });
+  }
 
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -19,7 +26,7 @@ export function DurationGrid({ lastMinutes, onSelect }: DurationGridProps): Reac
         <Chip
           key={minutes}
           aria-selected={minutes === lastMinutes}
-          label={formatter.formatDuration(minutes * 60)}
+          label={formatLabel(minutes)}
           isSelected={minutes === lastMinutes}
           className="grow basis-3/10"
           onPress={() => onSelect(minutes)}

@@ -63,7 +63,7 @@ export function createHostEngine(host: AudioHost): Engine {
   }
 
   async function stopOutput(keepControls: boolean): Promise<void> {
-    await captureResult(() => host.stopOutput(keepControls));
+    await host.stopOutput(keepControls);
     monitor.setOutputRunning(false);
     countOutput();
   }
@@ -96,7 +96,7 @@ export function createHostEngine(host: AudioHost): Engine {
       monitor.setOutputRunning(true);
     },
 
-    stop: ({ keepControls }) => void stopOutput(keepControls),
+    stop: ({ keepControls }) => void captureResult(() => stopOutput(keepControls)),
 
     startFadeOut(fadeSeconds) {
       writer.updateParameters((parameters) => {
