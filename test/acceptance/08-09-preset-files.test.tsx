@@ -8,6 +8,10 @@ import { startRuntime } from '../support/start-runtime';
 
 const STREAM_JSON = JSON.stringify(streamFile);
 
+// The router copies these functions on its first render, so the spies must exist before it.
+const getLinkingUrl = jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL');
+const addUrlListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
+
 async function importText(app, text) {
   app.services.files.setPickedText(text);
   await pressControl('button', 'Import');
@@ -31,7 +35,7 @@ test('check 8: a shared preset imports on a clean install and plays when tapped'
 });
 
 test.each([
-  [STREAM_JSON.slice(0, 300), "It's damaged, or it isn't UTF-8 JSON text."],
+  [STREAM_JSON.slice(0, 300), "It's damaged or isn't UTF-8 JSON."],
   [STREAM_JSON.replace('"version":1', '"version":2'), 'It needs a newer version of Lullglass.'],
   [STREAM_JSON.replace('water', 'lava'), 'The field “nodes[0].env” has an invalid value.'],
 ])('check 9: corrupted file %# shows the error and creates no preset', async (text, expectedCause) => {
@@ -54,7 +58,7 @@ describe('a file that another app opens', () => {
 
   /** Launches the app for the first time with `uri`, which the router reads from expo-linking or React Native. */
   async function launchWithUri(uri, files) {
-    jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValue(uri);
+    getLinkingUrl.mockReturnValue(uri);
     jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(uri);
     const runtime = await startRuntime({ files });
     const { getPathname } = await renderRuntime(runtime, null);
@@ -62,9 +66,8 @@ describe('a file that another app opens', () => {
   }
 
   async function sendUriToRunningApp(uri, files) {
-    const addEventListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
     const app = await renderApp('/settings', { services: { files } });
-    const [, handleUrl] = addEventListener.mock.lastCall;
+    const [, handleUrl] = addUrlListener.mock.lastCall;
     await act(() => handleUrl({ url: uri }));
     return app;
   }

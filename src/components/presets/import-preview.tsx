@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
@@ -20,7 +20,12 @@ interface ImportPreviewProps {
 export function ImportPreview({ content, onImported }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { addPreset } = usePresetActions();
-  const [isPending, runAction] = usePendingAction(onImported);
+  // The button stays on screen while the screen closes, where a second tap would import a duplicate.
+  const [isImported, setIsImported] = useState(false);
+  const [isPending, runAction] = usePendingAction(() => {
+    setIsImported(true);
+    onImported();
+  });
 
   return (
     <Card>
@@ -38,6 +43,7 @@ export function ImportPreview({ content, onImported }: ImportPreviewProps): Reac
         icon="tray-arrow-down"
         label={t('presetImport.confirm')}
         isBusy={isPending}
+        disabled={isImported}
         onPress={() => runAction(() => addPreset(content, 'presetImport.imported'))}
       />
     </Card>

@@ -52,7 +52,7 @@ export function PresetRow({ entry, onPlay, onOpenOptions }: PresetRowProps): Rea
               {description}
             </AppText>
             {dateLabel !== undefined && (
-              <AppText variant="description" tone="muted" numberOfLines={1} className="max-w-3/5">
+              <AppText variant="description" tone="muted" numberOfLines={1} className="max-w-3/5 shrink-0">
                 {dateLabel}
               </AppText>
             )}

@@ -20,18 +20,18 @@ export const FOCUS_MIXES = {
   forestStream: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: 0.1, level: 0.66, width: 0.95 },
+        pad: { color: BLUE_COLOR, tilt: -0.05, level: 0.64, width: 0.95 },
         environment: { kind: 'water', amount: 0.45, position: 0.25, restlessness: 0.35 },
-        azimuthDeg: 330,
+        azimuthDeg: 340,
       },
       {
-        pad: { color: WHITE_COLOR, tilt: -0.6, level: 0.52, width: 0.7 },
+        pad: { color: WHITE_COLOR, tilt: -0.65, level: 0.42, width: 0.7 },
         environment: { kind: 'water', amount: 0.75, position: 0.65, restlessness: 0.2 },
         azimuthDeg: 60,
       },
       {
-        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.44, width: 0.6 },
-        environment: { kind: 'birds', amount: 0.25, position: 0.75, restlessness: 0.25 },
+        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.52, width: 0.6 },
+        environment: { kind: 'birds', amount: 0.35, position: 0.5, restlessness: 0.25 },
         azimuthDeg: 150,
       },
     ],
@@ -58,13 +58,13 @@ export const FOCUS_MIXES = {
   mountainAir: composeMix({
     nodes: [
       {
-        pad: { color: WHITE_COLOR, tilt: 0.4, level: 0.55, width: 0.95 },
-        environment: { kind: 'wind', amount: 0.5, position: 0.25, restlessness: 0.35 },
+        pad: { color: WHITE_COLOR, tilt: 0.45, level: 0.57, width: 0.95 },
+        environment: { kind: 'wind', amount: 0.55, position: 0.15, restlessness: 0.35 },
         azimuthDeg: 20,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: -0.4, level: 0.46, width: 0.75 },
-        environment: { kind: 'water', amount: 0.85, position: 0.85, restlessness: 0.2 },
+        pad: { color: BLUE_COLOR, tilt: -0.35, level: 0.37, width: 0.8 },
+        environment: { kind: 'water', amount: 0.85, position: 0.6, restlessness: 0.2 },
         motion: { kind: 'drift', periodSec: 60 },
         azimuthDeg: 310,
       },

@@ -12,12 +12,12 @@ export const SLEEP_MIXES = {
     ],
   }),
 
-  // Even, light rain over a floor of darkened pink noise.
+  // Even rain over a floor of darkened pink noise.
   softRain: composeMix({
     nodes: [
       {
         pad: { color: BLUE_COLOR, tilt: -0.05, level: 0.72, width: 0.9 },
-        environment: { kind: 'rain', amount: 0.5, position: 0.45, restlessness: 0.15 },
+        environment: { kind: 'rain', amount: 0.6, position: 0.45, restlessness: 0.15 },
         azimuthDeg: 5,
       },
       {
@@ -55,10 +55,10 @@ export const SLEEP_MIXES = {
     nodes: [
       {
         pad: { color: BLUE_COLOR, tilt: -0.25, level: 0.74, width: 1 },
-        environment: { kind: 'ocean', amount: 0.35, position: 0.55, restlessness: 0.2 },
+        environment: { kind: 'ocean', amount: 0.35, position: 0.65, restlessness: 0.1 },
       },
       {
-        pad: { color: BROWN_COLOR, tilt: 0.45, level: 0.44, width: 0.7 },
+        pad: { color: BROWN_COLOR, tilt: 0.45, level: 0.47, width: 0.7 },
         azimuthDeg: 180,
       },
     ],
@@ -74,7 +74,7 @@ export const SLEEP_MIXES = {
       },
       {
         pad: { color: WHITE_COLOR, tilt: 0.55, level: 0.5, width: 0.75 },
-        environment: { kind: 'wind', amount: 0.55, position: 0.55, restlessness: 0.25 },
+        environment: { kind: 'wind', amount: 0.6, position: 0.4, restlessness: 0.2 },
         azimuthDeg: 140,
       },
     ],

@@ -23,17 +23,17 @@ export const UNWIND_MIXES = {
   campfire: composeMix({
     nodes: [
       {
-        pad: { color: BROWN_COLOR, tilt: -0.05, level: 0.7, width: 1 },
-        environment: { kind: 'fire', amount: 0.6, position: 0.35, restlessness: 0.35 },
+        pad: { color: BROWN_COLOR, tilt: -0.3, level: 0.62, width: 1 },
+        environment: { kind: 'fire', amount: 0.7, position: 0.3, restlessness: 0.3 },
       },
       {
-        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.5, width: 0.6 },
+        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.54, width: 0.6 },
         environment: { kind: 'crickets', amount: 0.5, position: 0.55, restlessness: 0.4 },
         azimuthDeg: 145,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: -0.6, level: 0.44, width: 0.65 },
-        environment: { kind: 'water', amount: 0.35, position: 0.75, restlessness: 0.3 },
+        pad: { color: BLUE_COLOR, tilt: 0.15, level: 0.35, width: 0.6 },
+        environment: { kind: 'water', amount: 0.6, position: 0.45, restlessness: 0.3 },
         azimuthDeg: 285,
       },
     ],
@@ -43,14 +43,14 @@ export const UNWIND_MIXES = {
   templeGarden: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: -0.25, level: 0.66, width: 0.85 },
-        environment: { kind: 'water', amount: 0.15, position: 0.25, restlessness: 0.3 },
-        azimuthDeg: 335,
+        pad: { color: BLUE_COLOR, tilt: 0.55, level: 0.62, width: 0.85 },
+        environment: { kind: 'water', amount: 0.05, position: 0.15, restlessness: 0.3 },
+        azimuthDeg: 340,
       },
       {
-        pad: { color: PINK_COLOR, tilt: 0.45, level: 0.45, width: 0.6 },
-        environment: { kind: 'birds', amount: 0.15, position: 0.7, restlessness: 0.2 },
-        azimuthDeg: 110,
+        pad: { color: PINK_COLOR, tilt: -0.3, level: 0.56, width: 0.75 },
+        environment: { kind: 'birds', amount: 0.3, position: 0.45, restlessness: 0.2 },
+        azimuthDeg: 35,
       },
     ],
     music: { key: 2, feel: 'bowl', voice: 'bowl', chord: 'fifth', alive: 0.5, tuningHz: 432 },
