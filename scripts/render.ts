@@ -16,7 +16,7 @@ const MAX_SECONDS = 3600;
 const optionsSchema = v.object({
   seconds: v.pipe(numberSchema, v.gtValue(0), v.maxValue(MAX_SECONDS)),
   seed: v.pipe(numberSchema, v.safeInteger()),
-  mode: createEnumSchema(['stereo', 'spatial']),
+  mode: createEnumSchema(['stereo', 'spatial'] as const),
 });
 
 interface RenderArguments extends v.InferOutput<typeof optionsSchema> {

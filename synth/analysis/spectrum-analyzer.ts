@@ -14,7 +14,7 @@ const BIN_COUNT: i32 = WINDOW_LENGTH >> 1;
 /** One block loads the window, eleven run the transform's stages, and one publishes the bands. */
 const BLOCKS_PER_SPECTRUM: i32 = 13;
 const HANN_MEAN_POWER: number = 0.375;
-const SMOOTHING_SECONDS: number = 0.12;
+const SMOOTHING_SECONDS: number = 0.08;
 
 /** Measures the power density in logarithmically spaced bands, and writes it to the status buffer. */
 export class SpectrumAnalyzer {

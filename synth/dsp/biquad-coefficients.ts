@@ -84,6 +84,12 @@ export class BiquadCoefficients {
     );
   }
 
+  /** Returns the phase of the response at `frequencyHz`. A delay is negative. */
+  getPhaseRadians(frequencyHz: number): number {
+    const angle: number = getAngularFrequency(frequencyHz, this.sampleRate);
+    return getPolynomialPhase(this.b0, this.b1, this.b2, angle) - getPolynomialPhase(1, this.a1, this.a2, angle);
+  }
+
   /** A high shelf is a low shelf with z replaced by -z: `sign` is 1 for a low shelf and -1 for a high shelf. */
   private setShelf(midpointHz: number, q: number, gainDb: number, sign: number): void {
     const angle: number = getAngularFrequency(midpointHz, this.sampleRate);
@@ -101,6 +107,11 @@ export class BiquadCoefficients {
       sum + difference * cosine - damping,
     );
   }
+}
+
+/** Returns the argument of c0·z + c1 + c2/z at `angle` on the unit circle. */
+function getPolynomialPhase(c0: number, c1: number, c2: number, angle: number): number {
+  return Math.atan2((c0 - c2) * Math.sin(angle), c1 + (c0 + c2) * Math.cos(angle));
 }
 
 /** Returns |c0 + c1/z + c2/z²|² on the unit circle, from sin²(ω/2), a form that stays accurate at low frequencies. */

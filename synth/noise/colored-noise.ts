@@ -46,6 +46,10 @@ export class ColoredNoise {
     this.sideChannel.renderBlock(this.band, this.slope, gain * this.amplitude, side);
   }
 
+  isRinging(): boolean {
+    return this.midChannel.isRinging() || this.sideChannel.isRinging();
+  }
+
   resetState(): void {
     this.midChannel.resetState();
     this.sideChannel.resetState();

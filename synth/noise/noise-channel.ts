@@ -3,6 +3,8 @@ import { Random } from '../dsp/random';
 import { BandDesign } from './band-design';
 import { SlopeDesign } from './slope-design';
 
+const SILENCE_THRESHOLD: number = 1e-7;
+
 /** One independent stream of white noise through the band-pass and then the slope filter, in direct form I. */
 export class NoiseChannel {
   private readonly random: Random;
@@ -77,6 +79,11 @@ export class NoiseChannel {
     this.slopeB = slopeB;
     this.slopeC = slopeC;
     this.slopeD = slopeD;
+  }
+
+  /** True until the filters' response to past input has decayed. */
+  isRinging(): boolean {
+    return Math.abs(this.slopeD) > SILENCE_THRESHOLD;
   }
 
   resetState(): void {

@@ -3,7 +3,7 @@ import { clampNumber, getPrewarpedFrequency } from '../dsp/math';
 export const SLOPE_SECTION_COUNT: i32 = 4;
 /** The slope flattens outside these corners. */
 const LOW_CORNER_HZ: number = 50;
-const HIGH_CORNER_HZ: number = 12000;
+const HIGH_CORNER_HZ: number = 13000;
 const FIRST_ORDER_DB_PER_OCTAVE: number = 6.0206;
 
 /**

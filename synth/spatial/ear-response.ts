@@ -1,5 +1,5 @@
 import { BiquadCoefficients } from '../dsp/biquad-coefficients';
-import { convertDbToGain, interpolateLinear } from '../dsp/math';
+import { convertDbToGain, interpolateLinear, TWO_PI } from '../dsp/math';
 import { wrapDegrees } from '../dsp/smoothed-angle';
 import {
   KEMAR_AZIMUTH_STEP_DEGREES,
@@ -11,6 +11,8 @@ import {
 
 const FILTER_COUNT: i32 = 4;
 const SECONDS_PER_MICROSECOND: number = 1e-6;
+/** The filters' phase delay at this frequency is their share of the time difference measured below 1.5 kHz. */
+const PHASE_DELAY_FREQUENCY_HZ: number = 950;
 
 /** The path from a source in one direction to one ear. */
 export class EarResponse {
@@ -21,11 +23,18 @@ export class EarResponse {
   constructor(sampleRate: number) {
     for (let index: i32 = 0; index < FILTER_COUNT; index++) this.filters.push(new BiquadCoefficients(sampleRate));
   }
+
+  getFilterDelaySeconds(): number {
+    let phaseRadians: number = 0;
+    for (let index: i32 = 0; index < FILTER_COUNT; index++) {
+      phaseRadians += this.filters[index].getPhaseRadians(PHASE_DELAY_FREQUENCY_HZ);
+    }
+    return -phaseRadians / (TWO_PI * PHASE_DELAY_FREQUENCY_HZ);
+  }
 }
 
-function createEarResponse(row: number[], sampleRate: number): EarResponse {
+function createUndelayedResponse(row: number[], sampleRate: number): EarResponse {
   const response = new EarResponse(sampleRate);
-  response.delayFrames = row[KemarColumn.DelayMicroseconds] * SECONDS_PER_MICROSECOND * sampleRate;
   response.gain = convertDbToGain(row[KemarColumn.BroadbandGainDb]);
   for (let index: i32 = 0; index < FILTER_COUNT; index++) {
     const frequencyHz: number = KEMAR_FILTER_FREQUENCIES_HZ[index];
@@ -37,6 +46,19 @@ function createEarResponse(row: number[], sampleRate: number): EarResponse {
   return response;
 }
 
+/** The filters already delay the far ear, so its delay line adds only the rest of the measured time difference. */
+function createEarResponse(rowIndex: i32, sampleRate: number): EarResponse {
+  const rowCount: i32 = KEMAR_RIGHT_EAR_ROWS.length;
+  const row: number[] = KEMAR_RIGHT_EAR_ROWS[rowIndex];
+  const response = createUndelayedResponse(row, sampleRate);
+  const measuredSeconds: number = row[KemarColumn.DelayMicroseconds] * SECONDS_PER_MICROSECOND;
+  if (measuredSeconds === 0) return response;
+  const nearResponse = createUndelayedResponse(KEMAR_RIGHT_EAR_ROWS[rowCount - rowIndex], sampleRate);
+  const filterSeconds: number = response.getFilterDelaySeconds() - nearResponse.getFilterDelaySeconds();
+  response.delayFrames = (measuredSeconds - filterSeconds) * sampleRate;
+  return response;
+}
+
 /** The right ear's response at every measured azimuth. All voices share one table. */
 export class EarResponseTable {
   readonly maxDelayFrames: number;
@@ -45,7 +67,7 @@ export class EarResponseTable {
   constructor(sampleRate: number) {
     let maxDelayFrames: number = 0;
     for (let index: i32 = 0; index < KEMAR_RIGHT_EAR_ROWS.length; index++) {
-      const response = createEarResponse(KEMAR_RIGHT_EAR_ROWS[index], sampleRate);
+      const response = createEarResponse(index, sampleRate);
       maxDelayFrames = Math.max(maxDelayFrames, response.delayFrames);
       this.responses.push(response);
     }

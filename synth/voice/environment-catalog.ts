@@ -10,15 +10,15 @@ import { Wind } from '../environments/wind/wind';
 import { EnvironmentKind } from '../kinds';
 import { EnvironmentLayer } from './environment-layer';
 
-// The frequency that divides each environment's K-weighted power in half. Tilt and width act around it.
-const RAIN_CENTER_HZ: number = 3000;
-const WATER_CENTER_HZ: number = 1800;
-const WIND_CENTER_HZ: number = 400;
+// A frequency near the median of each environment's K-weighted spectrum. Tilt and width act around it.
+const RAIN_CENTER_HZ: number = 2300;
+const WATER_CENTER_HZ: number = 1700;
+const WIND_CENTER_HZ: number = 250;
 const CRICKETS_CENTER_HZ: number = 4000;
-const BIRDS_CENTER_HZ: number = 3200;
-const OCEAN_CENTER_HZ: number = 900;
-const FIRE_CENTER_HZ: number = 900;
-const FAN_CENTER_HZ: number = 400;
+const BIRDS_CENTER_HZ: number = 3300;
+const OCEAN_CENTER_HZ: number = 800;
+const FIRE_CENTER_HZ: number = 250;
+const FAN_CENTER_HZ: number = 550;
 
 /** Creates one generator of every kind, each with its own random stream. */
 export function createEnvironmentLayers(sampleRate: number, random: Random): EnvironmentLayer[] {

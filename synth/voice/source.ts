@@ -11,7 +11,7 @@ import { createEnvironmentLayers } from './environment-catalog';
 import { EnvironmentLayer } from './environment-layer';
 import { NodeSettings } from './node-settings';
 
-const TONE_SMOOTHING_SECONDS: number = 0.06;
+const TONE_SMOOTHING_SECONDS: number = 0.08;
 const ENVIRONMENT_SMOOTHING_SECONDS: number = 0.1;
 const CROSSFADE_SECONDS: number = 0.8;
 /** Makes the environment 9 dB louder than the noise at mix 1, and 9 dB quieter at mix 0.25. */
@@ -76,7 +76,7 @@ export class Source {
     const color: number = this.color.nextValue();
     const tilt: number = this.tilt.nextValue() + motionTilt;
     const width: number = this.width.nextValue();
-    const hasNoise: boolean = !this.noiseFade.isSilent();
+    const hasNoise: boolean = !this.noiseFade.isSilent() || this.noise.isRinging();
     if (hasNoise) {
       this.noiseFade.advanceBlock(CROSSFADE_SECONDS);
       this.noise.setSpectrum(getNoiseSlopeDbPerOctave(color, tilt), width);

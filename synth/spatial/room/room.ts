@@ -10,7 +10,9 @@ import { EarlyReflections } from './early-reflections';
 import { FeedbackNetwork } from './feedback-network';
 import { getRoomDecaySeconds } from './room-decay';
 
-const SMOOTHING_SECONDS: number = 0.05;
+const ECHO_SMOOTHING_SECONDS: number = 0.05;
+/** Slow enough that the steps of the loop gains from block to block are inaudible. */
+const SIZE_SMOOTHING_SECONDS: number = 0.3;
 const SMALLEST_DELAY_SCALE: number = 0.2;
 /** At echo 1, a source at the default distance has equal direct and reverberant power. */
 const FULL_ECHO_GAIN: number = Math.SQRT1_2;
@@ -37,8 +39,8 @@ export class Room {
 
   constructor(sampleRate: number) {
     this.blockSeconds = (BLOCK_FRAME_COUNT as number) / sampleRate;
-    this.size = new SmoothedParameter(SMOOTHING_SECONDS, sampleRate);
-    this.echo = new SmoothedParameter(SMOOTHING_SECONDS, sampleRate);
+    this.size = new SmoothedParameter(SIZE_SMOOTHING_SECONDS, sampleRate);
+    this.echo = new SmoothedParameter(ECHO_SMOOTHING_SECONDS, sampleRate);
     this.diffuser = new Diffuser(sampleRate);
     this.earlyReflections = new EarlyReflections(sampleRate);
     this.network = new FeedbackNetwork(sampleRate);
@@ -72,7 +74,7 @@ export class Room {
 
     this.input.fill(0);
     this.echoRamp.addScaledBlock(bus.roomInput, 0, this.input);
-    this.diffuser.processBlock(this.input);
+    this.diffuser.processBlock(this.delayScale, this.input);
     this.earlyReflections.renderBlock(this.delayScale, this.input, this.left, this.right);
     this.network.addBlock(this.input, this.left, this.right);
     this.echoRamp.addScaledBlock(this.left, 0, bus.left);
@@ -88,7 +90,7 @@ export class Room {
   }
 
   private clearTail(): void {
-    this.diffuser.resetState();
+    this.diffuser.resetState(this.delayScale);
     this.earlyReflections.resetState(this.delayScale);
     this.network.resetState();
   }
