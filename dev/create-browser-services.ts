@@ -6,13 +6,16 @@ import { devicePermissions } from '@/services/permissions/device-permissions';
 import type { Services } from '@/services/services';
 import { deviceSystem } from '@/services/system/device-system';
 import { browserFiles } from './browser-files';
+import { FakeAnalytics } from './fake-analytics';
 import type { SimulatedDevice } from './simulator/simulated-device';
 import { SimulatorRoutePicker } from './simulator/simulator-route-picker';
 
-export function createBrowserServices({ audioHost, orientation, appState }: SimulatedDevice): Services {
+export function createBrowserServices({ audioHost, orientation, appState, billing }: SimulatedDevice): Services {
   return {
     engine: createHostEngine(audioHost),
     RoutePicker: SimulatorRoutePicker,
+    billing,
+    analytics: new FakeAnalytics(),
     storage: AsyncStorage,
     secureStorage: AsyncStorage,
     files: browserFiles,

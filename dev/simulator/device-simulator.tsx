@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { PAGE_PADDING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useTheme } from '@/providers/theme-provider';
+import { BillingSection } from './billing-section';
 import { InterruptionSection } from './interruption-section';
 import { LockScreenSection } from './lock-screen-section';
 import { OrientationSection } from './orientation-section';
@@ -78,6 +79,7 @@ export function DeviceSimulator({ device }: SimulatorSectionProps): ReactNode {
         <LockScreenSection device={device} />
         <InterruptionSection device={device} />
         <OrientationSection device={device} />
+        <BillingSection device={device} />
       </ScrollView>
     </View>
   );

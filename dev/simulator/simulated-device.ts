@@ -1,4 +1,5 @@
 import { deviceSystem } from '@/services/system/device-system';
+import { FakeBilling } from '../../test/fakes/fake-billing';
 import { FakeOrientation } from '../../test/fakes/fake-orientation';
 import { FakeSystem } from '../../test/fakes/fake-system';
 import { BrowserAudioHost } from '../audio/browser-audio-host';
@@ -9,6 +10,7 @@ export interface SimulatedDevice {
   orientation: FakeOrientation;
   /** Supplies only the foreground state. */
   appState: FakeSystem;
+  billing: FakeBilling;
 }
 
 export interface SimulatorSectionProps {
@@ -25,5 +27,5 @@ export function createSimulatedDevice(): SimulatedDevice {
   const appState = new FakeSystem();
   deviceSystem.onForegroundChange((isForeground) => appState.setForeground(isForeground));
 
-  return { audioHost: new BrowserAudioHost(), orientation, appState };
+  return { audioHost: new BrowserAudioHost(), orientation, appState, billing: new FakeBilling() };
 }
