@@ -2,6 +2,8 @@ import type { i18n as I18n } from 'i18next';
 import { createI18n } from '@/locales/create-i18n';
 import { followLanguage } from '@/locales/follow-language';
 import { createPlaybackController, type PlaybackController } from '@/playback/playback-controller';
+import { createPurchaseController, type PurchaseController } from '@/playback/purchase-controller';
+import { startTrialMeter } from '@/playback/trial-meter';
 import type { Services } from '@/services/services';
 import { createStores, loadStores, type Stores } from '@/stores/create-stores';
 
@@ -11,6 +13,7 @@ export interface Runtime {
   stores: Stores;
   i18n: I18n;
   playback: PlaybackController;
+  purchases: PurchaseController;
   /** Resolves when the stores are loaded and the controllers run. */
   ready: Promise<void>;
 }
@@ -18,13 +21,17 @@ export interface Runtime {
 export function createRuntime(services: Services): Runtime {
   const i18n = createI18n();
   const stores = createStores(services, i18n.t);
-  const playback = createPlaybackController({ engine: services.engine, system: services.system, stores, i18n });
+  const playbackContext = { engine: services.engine, system: services.system, stores, i18n };
+  const playback = createPlaybackController(playbackContext);
+  const purchases = createPurchaseController(services, stores);
 
   async function startRuntime(): Promise<void> {
     await loadStores(stores);
     followLanguage(i18n, stores.prefs, services.system);
+    startTrialMeter(playbackContext, playback);
+    purchases.connectBilling();
     await playback.connectEngine();
   }
 
-  return { services, stores, i18n, playback, ready: startRuntime() };
+  return { services, stores, i18n, playback, purchases, ready: startRuntime() };
 }

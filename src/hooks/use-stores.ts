@@ -1,11 +1,16 @@
 import { useStore } from 'zustand';
 import { useRuntime } from '@/providers/runtime-context';
+import type { EntitlementState } from '@/stores/entitlement-store';
 import type { MixState } from '@/stores/mix-store';
 import type { OutputState } from '@/stores/output-store';
 import type { PlaybackState } from '@/stores/playback-store';
 import type { PrefsState } from '@/stores/prefs-store';
 import type { PresetsState } from '@/stores/presets-store';
 import type { ToastState } from '@/stores/toast-store';
+
+export function useEntitlementStore<Value>(selector: (state: EntitlementState) => Value): Value {
+  return useStore(useRuntime().stores.entitlement, selector);
+}
 
 export function useMixStore<Value>(selector: (state: MixState) => Value): Value {
   return useStore(useRuntime().stores.mix, selector);

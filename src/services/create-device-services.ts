@@ -4,6 +4,9 @@ import { randomUUID } from 'expo-crypto';
 import { captureResult } from '@/utils/result';
 import { nativeAudioHost } from '../../modules/audio-engine';
 import { RoutePicker } from '../../modules/audio-engine/route-picker';
+import { nativeStoreHost } from '../../modules/store-billing';
+import { discardingAnalytics } from './analytics/analytics';
+import { createStoreBilling } from './billing/store-billing';
 import { createHostEngine } from './engine/host-engine';
 import { deviceFiles } from './files/device-files';
 import { deviceOrientation } from './orientation/device-orientation';
@@ -20,6 +23,8 @@ export function createDeviceServices(): Services {
   return {
     engine: createHostEngine(nativeAudioHost),
     RoutePicker,
+    billing: createStoreBilling(nativeStoreHost),
+    analytics: discardingAnalytics,
     storage: AsyncStorage,
     secureStorage: deviceSecureStorage,
     files: deviceFiles,

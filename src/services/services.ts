@@ -1,3 +1,5 @@
+import type { Analytics } from './analytics/analytics';
+import type { Billing } from './billing/billing';
 import type { Engine } from './engine/engine';
 import type { RoutePicker } from './engine/route-picker';
 import type { Files } from './files/files';
@@ -10,6 +12,8 @@ import type { System } from './system/system';
 export interface Services {
   engine: Engine;
   RoutePicker: RoutePicker;
+  billing: Billing;
+  analytics: Analytics;
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   files: Files;

@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { StoreApi } from 'zustand';
 import type { Services } from '@/services/services';
+import { type AnalyticsState, createAnalyticsStore } from './analytics-store';
+import { createEntitlementStore, type EntitlementState } from './entitlement-store';
 import { createMixStore, type MixState } from './mix-store';
 import { createOutputStore, type OutputState } from './output-store';
 import { createStoreStorage, type PersistedStore } from './persistence';
@@ -10,6 +12,8 @@ import { createPresetsStore, type PresetsState } from './presets-store';
 import { createToastStore, type ToastState } from './toast-store';
 
 export interface Stores {
+  analytics: PersistedStore<AnalyticsState>;
+  entitlement: PersistedStore<EntitlementState>;
   mix: PersistedStore<MixState>;
   output: PersistedStore<OutputState>;
   playback: PlaybackStore;
@@ -23,7 +27,10 @@ export function createStores(services: Services, t: TFunction): Stores {
   const storage = createStoreStorage(services.storage, services.system, () =>
     toast.getState().showToast({ message: t('common.saveFailed'), detail: t('common.saveFailedHint'), tone: 'error' }),
   );
+  const entitlement = createEntitlementStore(storage, services);
   return {
+    analytics: createAnalyticsStore(storage, services.analytics, () => entitlement.getState().supportId),
+    entitlement,
     mix: createMixStore(storage, services.createUuid),
     output: createOutputStore(storage),
     playback: createPlaybackStore(storage),
@@ -34,6 +41,6 @@ export function createStores(services: Services, t: TFunction): Stores {
 }
 
 /** Reads the stores that the first screen needs. A store whose value is missing or unreadable keeps its defaults. */
-export async function loadStores({ mix, output, playback, prefs }: Stores): Promise<void> {
-  await Promise.all([mix, output, playback, prefs].map((store) => store.persist.rehydrate()));
+export async function loadStores({ analytics, entitlement, mix, output, playback, prefs }: Stores): Promise<void> {
+  await Promise.all([analytics, entitlement, mix, output, playback, prefs].map((store) => store.persist.rehydrate()));
 }

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { FakeAnalytics } from '../../dev/fake-analytics';
+import { FakeBilling } from '../fakes/fake-billing';
 import { FakeEngine } from '../fakes/fake-engine';
 import { FakeFiles } from '../fakes/fake-files';
 import { FakeOrientation } from '../fakes/fake-orientation';
@@ -12,6 +14,8 @@ export function createTestServices(overrides = {}) {
   return {
     engine: new FakeEngine(),
     RoutePicker: FakeRoutePicker,
+    billing: new FakeBilling(),
+    analytics: new FakeAnalytics(),
     storage: new FakeStorage(),
     secureStorage: new FakeStorage(),
     files: new FakeFiles(),

@@ -1,8 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useRotationNavigation } from '@/hooks/use-rotation-navigation';
+import { useScreenAnalytics } from '@/hooks/use-screen-analytics';
 import { usePrefsStore } from '@/hooks/use-stores';
 import { useToastTimeout } from '@/hooks/use-toast-timeout';
+import { useUnlockNavigation } from '@/hooks/use-unlock-navigation';
 import { useRuntime } from '@/providers/runtime-context';
 import { useTheme } from '@/providers/theme-provider';
 
@@ -13,6 +15,8 @@ export function AppEffects(): ReactNode {
   const appearance = usePrefsStore((state) => state.appearance);
 
   useRotationNavigation();
+  useUnlockNavigation();
+  useScreenAnalytics();
   useToastTimeout();
   useEffect(() => {
     system.setAppearance(appearance, colors.background);

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowText } from '@/components/ui/row-text';
 import { Sheet } from '@/components/ui/sheet';
 
-export interface InfoEntry {
+interface InfoEntry {
   icon: IconName;
   title: string;
   body: string;

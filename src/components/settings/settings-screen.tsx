@@ -7,6 +7,7 @@ import { PlayButton } from '@/components/playback/play-button';
 import { Divider } from '@/components/ui/divider';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
+import { UnlockRow } from '@/components/unlock/unlock-row';
 import { AboutSection } from './about-section';
 import { LanguageRow } from './language-row';
 import { ThemeSection } from './theme-section';
@@ -21,6 +22,8 @@ export function SettingsScreen(): ReactNode {
         second={
           <>
             <Section label={t('settings.general')}>
+              <UnlockRow />
+              <Divider />
               <LanguageRow />
               <Divider />
               <ListRow

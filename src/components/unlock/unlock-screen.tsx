@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Columns } from '@/components/layout/columns';
+import { ScrollScreen } from '@/components/layout/scroll-screen';
+import { PrivacyRow } from '@/components/settings/privacy-row';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { useAccessSummary } from '@/hooks/use-access-summary';
+import { useStoreAction } from '@/hooks/use-store-action';
+import { useEntitlementStore } from '@/hooks/use-stores';
+import { isPaidState } from '@/models/entitlement';
+import { useRuntime } from '@/providers/runtime-context';
+import { closeScreen } from '@/utils/close-screen';
+import { AccessStatus } from './access-status';
+import { PlanOffer } from './plan-offer';
+import { SubscriptionRow } from './subscription-row';
+import { SupportIdRow } from './support-id-row';
+
+export function UnlockScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { purchases } = useRuntime();
+  const { access } = useAccessSummary();
+  const hasPaid = useEntitlementStore(({ state }) => isPaidState(state));
+  const isPurchasePending = useEntitlementStore((state) => state.isPurchasePending);
+  const [isRestoring, startRestore] = useStoreAction(purchases.restorePurchases);
+  const [isVerifying, startVerification] = useStoreAction(purchases.verifyEntitlement);
+
+  return (
+    <ScrollScreen
+      title={t(hasPaid ? 'unlock.paidTitle' : 'unlock.title')}
+      actions={<IconButton label={t('common.close')} icon="close" onPress={closeScreen} />}
+    >
+      <Columns
+        first={<AccessStatus />}
+        second={
+          <>
+            {isPurchasePending && (
+              <Notice icon="clock-outline" message={t('unlock.pending.title')} detail={t('unlock.pending.body')} />
+            )}
+            {access === 'unverified' && (
+              <Button
+                variant="primary"
+                icon="refresh"
+                label={t('unlock.verify')}
+                isBusy={isVerifying}
+                onPress={startVerification}
+              />
+            )}
+            {access !== 'unverified' && access !== 'lifetime' && <PlanOffer key={String(hasPaid)} />}
+            {!isPaidState(access) && <Button label={t('unlock.restore')} isBusy={isRestoring} onPress={startRestore} />}
+            <Card>
+              <SupportIdRow />
+              <Divider />
+              {hasPaid && <SubscriptionRow />}
+              <PrivacyRow />
+            </Card>
+          </>
+        }
+      />
+    </ScrollScreen>
+  );
+}

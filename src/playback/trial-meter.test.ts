@@ -1,0 +1,73 @@
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { TRIAL_SECONDS } from '@/models/entitlement';
+import { DEFAULT_TIMER_CHOICE } from '@/models/sleep-timer';
+import { startRuntime } from '../../test/support/start-runtime';
+import { startOutput, startTrialRuntime } from '../../test/support/trial';
+
+const getUsedSeconds = ({ stores }) => stores.entitlement.getState().trialUsedSec;
+
+async function startPlayingTrial(usedSeconds) {
+  const runtime = await startTrialRuntime(usedSeconds);
+  await startOutput(runtime);
+  return runtime;
+}
+
+beforeEach(() => vi.useFakeTimers({ now: new Date(2027, 0, 10, 23, 0) }));
+afterEach(() => vi.useRealTimers());
+
+test('an interruption saves the seconds before it and counts none during it', async () => {
+  const runtime = await startPlayingTrial(0);
+  const { engine } = runtime.services;
+  engine.advanceSeconds(7);
+  engine.beginInterruption();
+  engine.advanceSeconds(60);
+  expect(getUsedSeconds(runtime)).toBe(7);
+});
+
+test('fractions of a second accumulate', async () => {
+  const runtime = await startPlayingTrial(0);
+  for (let index = 0; index < 40; index++) runtime.services.engine.emitEvent('outputCounted', 0.25);
+  expect(getUsedSeconds(runtime)).toBe(10);
+});
+
+test('a process killed in the background loses less than 15 s', async () => {
+  const { services } = await startPlayingTrial(0);
+  services.system.setForeground(false);
+  services.engine.advanceSeconds(3599);
+  expect(getUsedSeconds(await startRuntime({ storage: services.storage }))).toBeGreaterThan(3599 - 15);
+});
+
+test('a paying user uses no trial time', async () => {
+  const runtime = await startPlayingTrial(100);
+  runtime.stores.entitlement.getState().applyStoreReport({ state: 'subscribed', renewsAt: null });
+  runtime.services.engine.advanceSeconds(60);
+  expect(getUsedSeconds(runtime)).toBe(100);
+});
+
+test('after expiry, Play on the lock screen is blocked and requests Unlock', async () => {
+  const { services, stores } = await startTrialRuntime(TRIAL_SECONDS);
+  services.engine.emitEvent('remotePlay');
+  expect(services.engine.isRunning).toBe(false);
+  expect(stores.entitlement.getState().isUnlockRequested).toBe(true);
+});
+
+describe('the notice on Play', () => {
+  const THREE_HOURS_LEFT = TRIAL_SECONDS - 3 * 3600;
+
+  test('gives the stop time when less than a night remains', async () => {
+    const { stores } = await startPlayingTrial(THREE_HOURS_LEFT);
+    expect(stores.toast.getState().toast.message).toMatch(/^The sound will stop at 2:00\sAM$/);
+  });
+
+  test('is absent when more than a night remains', async () => {
+    const { stores } = await startPlayingTrial(0);
+    expect(stores.toast.getState().toast).toBeNull();
+  });
+
+  test('is absent when the sleep timer ends first', async () => {
+    const runtime = await startTrialRuntime(THREE_HOURS_LEFT);
+    runtime.playback.startSleepTimer(DEFAULT_TIMER_CHOICE);
+    await startOutput(runtime);
+    expect(runtime.stores.toast.getState().toast).toBeNull();
+  });
+});
