@@ -52,8 +52,8 @@ export function ColorDial({ value, icon, onChange }: ColorDialProps): ReactNode 
           />
         </View>
         <ColorDialLabels dial={dial} selectedName={colorName} onSelect={onChange} />
-        {/* This view covers the middle of the ring's gesture area, so that a drag from there scrolls. */}
-        <View aria-hidden collapsable={false} className="bg-transparent">
+        {/* Hides the ring's gesture from a drag that starts here, which scrolls. Android needs the background for it. */}
+        <View aria-hidden className="rounded-pill bg-card">
           <GlassOrb color={value} diameter={2 * orbRadius} icon={icon} />
         </View>
         <View aria-hidden pointerEvents="none" className="pt-2.5">

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -22,7 +22,7 @@ interface PadCanvasProps {
 
 export function PadCanvas({ metrics }: PadCanvasProps): ReactNode {
   const { t } = useTranslation();
-  const mixStore = useRuntime().stores.mix;
+  const { startGesture, finishGesture } = useRuntime().stores.mix.getState();
   const { addNode } = useNodeActions();
   const { nodes, poses, shapeNode } = usePadNodes();
   const scene = usePadScene(nodes, poses, metrics);
@@ -41,14 +41,17 @@ export function PadCanvas({ metrics }: PadCanvasProps): ReactNode {
       openNodeEditor(nodeId);
     },
     onShapeStart: (nodeId: string) => {
-      mixStore.getState().startGesture();
+      startGesture();
       setShapedNodeId(nodeId);
     },
     onShapeEnd: () => {
-      mixStore.getState().finishGesture();
+      finishGesture();
       setShapedNodeId(null);
     },
   });
+
+  // A rotation can unmount the canvas during a drag, which must not leave its undo step open.
+  useEffect(() => finishGesture, [finishGesture]);
 
   return (
     <GestureDetector gesture={gesture}>

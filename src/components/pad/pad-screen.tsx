@@ -7,18 +7,25 @@ import { useContentInsets } from '@/hooks/use-content-insets';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { PadPane } from './pad-pane';
 
-/** The Pad's size relative to the panels beside it in landscape, and to those below it in portrait. */
-const LANDSCAPE_PAD_FLEX = 1.55;
-const PORTRAIT_PAD_FLEX = 2.5;
+/** From this ratio of width to height the panels fit beside the Pad. It includes a two-thirds split view. */
+const SIDE_BY_SIDE_MIN_ASPECT = 0.9;
+/** The size of the Pad relative to the panels beside it, and there of the visualizer relative to the keys. */
+const SIDE_BY_SIDE_FLEX = 1.55;
+/** The size of the Pad relative to the panels below it. */
+const STACKED_FLEX = 2.6;
+/** In a shorter window, panels below the Pad would leave it no room to drag. */
+const STACKED_MIN_HEIGHT = 720;
 
 /** The Pad, which a tablet shows together with the visualizer and the keys. */
 export function PadScreen(): ReactNode {
   const insets = useContentInsets();
-  const { isTablet, isLandscape } = useWindowLayout();
+  const { isTablet, width, height } = useWindowLayout();
+  const isSideBySide = width / height >= SIDE_BY_SIDE_MIN_ASPECT;
+  const hasPanels = isTablet && (isSideBySide || height >= STACKED_MIN_HEIGHT);
 
   return (
     <View
-      className={clsx('bg-background flex-1 gap-5 overflow-hidden', isLandscape && 'flex-row')}
+      className={clsx('bg-background flex-1 gap-5 overflow-hidden', isSideBySide && 'flex-row')}
       style={{
         paddingTop: insets.top,
         paddingBottom: insets.bottom,
@@ -26,15 +33,15 @@ export function PadScreen(): ReactNode {
         paddingRight: insets.right,
       }}
     >
-      <View style={{ flex: isLandscape ? LANDSCAPE_PAD_FLEX : PORTRAIT_PAD_FLEX }}>
+      <View style={{ flex: isSideBySide ? SIDE_BY_SIDE_FLEX : STACKED_FLEX }}>
         <PadPane />
       </View>
-      {isTablet && (
-        <View className={clsx('flex-1 gap-4', !isLandscape && 'flex-row')}>
-          <View style={{ flex: isLandscape ? LANDSCAPE_PAD_FLEX : 1 }}>
+      {hasPanels && (
+        <View className={clsx('min-h-52 flex-1 gap-4', !isSideBySide && 'flex-row')}>
+          <View style={{ flex: isSideBySide ? SIDE_BY_SIDE_FLEX : 1 }}>
             <VisualizerPanel />
           </View>
-          <View className="flex-1">
+          <View className="min-h-52 flex-1">
             <KeysPanel />
           </View>
         </View>

@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
+import { useMixStore } from '@/hooks/use-stores';
 
-/** Opens the two full-screen views of the playing mix. */
+/** Opens the two full-screen views of the mix. Music has no node, so a button here shows that it is on. */
 export function PadShortcuts(): ReactNode {
   const { t } = useTranslation();
+  const isMusicOn = useMixStore((state) => state.mix.music.on);
 
   return (
-    <View className="rounded-pill bg-card flex-row px-1">
+    <View className="rounded-pill bg-card flex-row">
       <IconButton
         variant="plain"
         icon="weather-night"
@@ -18,10 +20,18 @@ export function PadShortcuts(): ReactNode {
       />
       <IconButton
         variant="plain"
-        icon="chart-bell-curve"
+        icon="waveform"
         label={t('pad.openVisualizer')}
         onPress={() => router.navigate('/visualizer')}
       />
+      {isMusicOn && (
+        <IconButton
+          variant="plain"
+          icon="music-note"
+          label={t('pad.openMusic')}
+          onPress={() => router.navigate('/music')}
+        />
+      )}
     </View>
   );
 }

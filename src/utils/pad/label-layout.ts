@@ -2,16 +2,18 @@ import { type Circle, clampToRange, type Extent, getDistance, type Point } from 
 import type { NodeCircle } from './pad-layout';
 
 const LABEL_GAP = 5;
-/** The sides of a node to try, best first: below, above, beside, then the diagonals. */
+/** The room that the axis label takes at the top center of the canvas. */
+const AXIS_LABEL_SIZE = { width: 64, height: 22 };
+/** The sides of a node to try, best first: below, above, beside, then diagonals that fit between those. */
 const SIDES = [
   { x: 0, y: 1 },
   { x: 0, y: -1 },
   { x: 1, y: 0 },
   { x: -1, y: 0 },
-  { x: 1, y: 1 },
-  { x: -1, y: 1 },
-  { x: 1, y: -1 },
-  { x: -1, y: -1 },
+  { x: 1, y: 0.6 },
+  { x: -1, y: 0.6 },
+  { x: 1, y: -0.6 },
+  { x: -1, y: -0.6 },
 ];
 /** Text over glass is still legible, whereas text over text is not. */
 const LABEL_OVERLAP_WEIGHT = 6;
@@ -59,11 +61,12 @@ export function layOutLabels(
   canvas: Extent,
 ): Record<string, LabelBox> {
   'worklet';
+  const axisLabelBox = { ...AXIS_LABEL_SIZE, x: canvas.width / 2, y: AXIS_LABEL_SIZE.height / 2 };
   const boxes: Record<string, LabelBox> = {};
   for (const circle of circles) {
     const size = labelSizes[circle.id];
     if (!size) continue;
-    const earlierBoxes = Object.values(boxes);
+    const earlierBoxes = [axisLabelBox, ...Object.values(boxes)];
     let bestCost = Number.POSITIVE_INFINITY;
     for (const side of SIDES) {
       const box = getLabelBox(circle, side, size, canvas);

@@ -22,13 +22,13 @@ function getClockwiseSweep(start: number, end: number): number {
   return difference - FULL_TURN * Math.floor((difference + EPSILON) / FULL_TURN);
 }
 
-/** Returns the angle at `from` between `to` and a fillet tangent to both, or `null` if no such fillet exists. */
+/** Returns the angle at `from` between `to` and a fillet tangent to both, or `null` if they are too far apart. */
 function getFilletSpread(from: Circle, to: Circle, filletRadius: number): number | null {
   'worklet';
   const distance = getDistance(from, to);
   const fromReach = from.radius + filletRadius;
   const toReach = to.radius + filletRadius;
-  if (distance >= fromReach + toReach - EPSILON || distance <= Math.abs(fromReach - toReach) + EPSILON) return null;
+  if (distance >= fromReach + toReach - EPSILON) return null;
   return Math.acos((fromReach ** 2 + distance ** 2 - toReach ** 2) / (2 * fromReach * distance));
 }
 
@@ -47,6 +47,17 @@ export function findClusters<Member extends Circle>(circles: Member[], filletRad
     const joined = clusters.filter((cluster) => cluster.some((other) => areCirclesMerged(circle, other, filletRadius)));
     return [...clusters.filter((cluster) => !joined.includes(cluster)), [...joined.flat(), circle]];
   }, []);
+}
+
+/** Of identical circles, the first remains. */
+function removeEnclosedCircles(circles: Circle[]): Circle[] {
+  'worklet';
+  const largestFirst = [...circles].sort((first, second) => second.radius - first.radius);
+  return largestFirst.filter((circle, index) =>
+    largestFirst
+      .slice(0, index)
+      .every((larger) => getDistance(circle, larger) + circle.radius > larger.radius + EPSILON),
+  );
 }
 
 /** Rolls a fillet clockwise on `circle` from `angle`, and returns the first other circle that it touches. */
@@ -70,19 +81,17 @@ function findNextContact(
 /** Returns the closed outline that a disc of `filletRadius` traces as it rolls clockwise around a `cluster`. */
 export function traceOutline(cluster: Circle[], filletRadius: number): Arc[] {
   'worklet';
+  const circles = removeEnclosedCircles(cluster);
   // The leftmost point is always on the outline.
-  const leftmost = cluster.reduce((best, other) => {
-    const lead = best.x - best.radius - (other.x - other.radius);
-    return lead > EPSILON || (lead > -EPSILON && other.radius > best.radius) ? other : best;
-  });
+  const leftmost = circles.reduce((best, other) => (other.x - other.radius < best.x - best.radius ? other : best));
   const arcs: Arc[] = [];
   let circle = leftmost;
   let angle = -Math.PI;
   // The limit exceeds the fillet count of any outline, and keeps degenerate input from blocking the UI thread.
-  while (arcs.length < 2 * cluster.length ** 2) {
-    const next = findNextContact(cluster, circle, angle, filletRadius);
+  while (arcs.length < 2 * circles.length ** 2) {
+    const next = findNextContact(circles, circle, angle, filletRadius);
     // The signed sweeps of a closed outline add up to one turn.
-    const isLastArc = angle + next.sweep >= Math.PI - EPSILON;
+    const isLastArc = circle === leftmost && angle + next.sweep >= Math.PI - EPSILON;
     const sweep = isLastArc ? Math.PI - angle : next.sweep;
     arcs.push({ x: circle.x, y: circle.y, radius: circle.radius, startAngle: angle, sweep });
     if (isLastArc) break;

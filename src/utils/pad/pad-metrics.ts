@@ -11,6 +11,8 @@ const MIN_RADIUS_RATIO = 0.52;
 /** Room for the axis label above the loudest node and for a node's label below the quietest. */
 const TOP_MARGIN = 26;
 const BOTTOM_MARGIN = 38;
+/** Keeps the level axis pointing up in a window that is too short for both margins. */
+const MIN_TRAVEL = 40;
 const TOUCH_MARGIN = 10;
 /** The change of width when a pinch doubles the distance between the fingers. */
 const WIDTH_PER_PINCH_DOUBLING = 0.6;
@@ -33,6 +35,7 @@ export interface PadPosition {
 export function getPadMetrics({ width, height }: Extent): PadMetrics {
   const scale = clampToRange(Math.sqrt((width * height) / REFERENCE_AREA), MIN_SCALE, MAX_SCALE);
   const maxRadius = Math.round(MAX_NODE_RADIUS * scale);
+  const top = maxRadius + TOP_MARGIN;
   return {
     width,
     height,
@@ -40,8 +43,8 @@ export function getPadMetrics({ width, height }: Extent): PadMetrics {
     filletRadius: FILLET_RADIUS * scale,
     left: maxRadius,
     right: width - maxRadius,
-    top: maxRadius + TOP_MARGIN,
-    bottom: height - maxRadius - BOTTOM_MARGIN,
+    top,
+    bottom: Math.max(top + MIN_TRAVEL, height - maxRadius - BOTTOM_MARGIN),
   };
 }
 
