@@ -2,7 +2,7 @@ import { BLUE_COLOR, BROWN_COLOR, PINK_COLOR, WHITE_COLOR } from '@synth/noise/n
 import type { NodeSettings } from '@/models/sound-node';
 import type { PadPosition } from './pad/pad-metrics';
 
-// Each list is in order of preference. The colors omit violet, which is too sharp to meet unasked.
+// Each list is in order of preference. The colors omit violet, which is too harsh for a default.
 const COLORS = [BROWN_COLOR, PINK_COLOR, BLUE_COLOR, 0.08, WHITE_COLOR, 0.4];
 const AZIMUTHS_DEG = [0, 320, 40, 280, 80, 180];
 const POSITIONS = [

@@ -97,6 +97,17 @@ test.describe('gestures', () => {
     expect(settings).toEqual(expectedSettings);
   });
 
+  test('a second finger pinches the node that the first one holds', async ({ page }) => {
+    const { width: startWidth } = await readSettings(page);
+    await page.touchscreen.tap(250, 380);
+    const touchscreen = await startDrag(page, NODE_POINT, { x: 0, y: 80 });
+    await touchscreen.pressFingers({ x: 110, y: 280 }, { x: 330, y: 500 });
+    await touchscreen.moveFingers({ x: 0, y: 0 }, { x: -120, y: -120 });
+    await touchscreen.liftFingers();
+    expect((await readSettings(page)).width).toBeLessThan(startWidth - 0.3);
+    await expectNodeAt(page, { x: 110, y: 280 });
+  });
+
   test('a long press opens the Node Editor before the finger lifts', async ({ page }) => {
     await (await createTouchscreen(page)).pressFingers(NODE_POINT);
     await expect(page.getByText('Sound 1 of 1')).toBeVisible();

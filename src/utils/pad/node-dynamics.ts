@@ -2,6 +2,8 @@ import { clampToRange, mixValues } from '../geometry';
 import type { NodePose } from './node-pose';
 
 const SMOOTHING_SECONDS = 0.09;
+/** The deviation from a steady sound's level of 1 that gives the largest pulse. */
+const FULL_PULSE_DEVIATION = 0.5;
 const BLACK_TREMBLE_HZ = 0.6;
 const VIOLET_TREMBLE_HZ = 6;
 /** The stretch of a 1 Hz tremble. A faster one is shallower, so that every color looks calm. */
@@ -31,7 +33,7 @@ export interface NodeDynamics {
 
 export type DynamicsByNodeId = Record<string, NodeDynamics>;
 
-export function getTrembleRateHz(color: number): number {
+function getTrembleRateHz(color: number): number {
   'worklet';
   return BLACK_TREMBLE_HZ * (VIOLET_TREMBLE_HZ / BLACK_TREMBLE_HZ) ** color;
 }
@@ -54,7 +56,7 @@ export function advanceDynamics(
   const shortestTurnDeg = turnDeg - 360 * Math.round(turnDeg / 360);
   const trembleRateHz = getTrembleRateHz(color);
   const tremblePhase = (previous.tremblePhase + trembleRateHz * elapsedSeconds) % 1;
-  const pulse = mixValues(previous.pulse, clampToRange(reading.level - 1, -1, 1), fraction);
+  const pulse = mixValues(previous.pulse, clampToRange((reading.level - 1) / FULL_PULSE_DEVIATION, -1, 1), fraction);
   const trembleDepth = (TREMBLE_DEPTH * Math.min(1, 1 + pulse)) / Math.sqrt(trembleRateHz);
   return {
     pulse,
