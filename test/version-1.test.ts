@@ -31,6 +31,8 @@ test.each([
   ['working-mix', 'mix'],
   ['output', 'output'],
   ['prefs', 'prefs'],
+  ['playback', 'playback'],
+  ['entitlement', 'entitlement'],
 ])('the version 1 key %s opens with every value', async (key, storeName) => {
   const runtime = await startOnVersion1Storage();
   expect(runtime.stores[storeName].getState()).toMatchObject(storedEntries[key].state);

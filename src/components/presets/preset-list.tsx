@@ -19,7 +19,7 @@ import { SavedPresetsStatus } from './saved-presets-status';
 /** Section headers and footers count as items. This fills a tablet in portrait. */
 const INITIAL_ITEM_COUNT = 16;
 /** The height of the mounted rows, in screens. */
-const WINDOW_SIZE = 7;
+const WINDOW_SIZE = 5;
 
 function splitIntoLines(entries: PresetEntry[], columnCount: number): PresetEntry[][] {
   return Array.from({ length: Math.ceil(entries.length / columnCount) }, (_, lineIndex) =>

@@ -6,11 +6,11 @@ export const BABY_MIXES = {
   heldClose: composeMix({
     nodes: [
       {
-        pad: { color: BROWN_COLOR, tilt: 0.15, level: 0.64, width: 0.8 },
+        pad: { color: BROWN_COLOR, tilt: 0.15, level: 0.61, width: 0.8 },
         motion: { kind: 'pulse', periodSec: 5 },
       },
       {
-        pad: { color: PINK_COLOR, tilt: -0.7, level: 0.46, width: 0.6 },
+        pad: { color: PINK_COLOR, tilt: -0.7, level: 0.44, width: 0.6 },
         environment: { kind: 'water', amount: 0.7, position: 0.95, restlessness: 0.1 },
       },
     ],
@@ -20,11 +20,11 @@ export const BABY_MIXES = {
   gentleHush: composeMix({
     nodes: [
       {
-        pad: { color: WHITE_COLOR, tilt: -0.4, level: 0.6, width: 0.5 },
+        pad: { color: WHITE_COLOR, tilt: -0.4, level: 0.58, width: 0.5 },
         motion: { kind: 'breathe', periodSec: 5 },
       },
       {
-        pad: { color: BROWN_COLOR, tilt: 0.35, level: 0.52, width: 0.9 },
+        pad: { color: BROWN_COLOR, tilt: 0.35, level: 0.5, width: 0.9 },
       },
     ],
   }),
@@ -33,11 +33,11 @@ export const BABY_MIXES = {
   carRide: composeMix({
     nodes: [
       {
-        pad: { color: VIOLET_COLOR, tilt: -0.5, level: 0.7, width: 0.75 },
+        pad: { color: VIOLET_COLOR, tilt: -0.5, level: 0.65, width: 0.75 },
         environment: { kind: 'fan', amount: 0.25, position: 0.7, restlessness: 0.1 },
       },
       {
-        pad: { color: BROWN_COLOR, tilt: 0.35, level: 0.58, width: 0.95 },
+        pad: { color: BROWN_COLOR, tilt: 0.35, level: 0.54, width: 0.95 },
         motion: { kind: 'drift', periodSec: 45 },
         azimuthDeg: 180,
       },
@@ -48,12 +48,12 @@ export const BABY_MIXES = {
   lullaby: composeMix({
     nodes: [
       {
-        pad: { color: PINK_COLOR, tilt: -0.55, level: 0.52, width: 0.85 },
+        pad: { color: PINK_COLOR, tilt: -0.55, level: 0.51, width: 0.85 },
         motion: { kind: 'waves', periodSec: 14 },
         azimuthDeg: 345,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: 0.3, level: 0.62, width: 0.7 },
+        pad: { color: BLUE_COLOR, tilt: 0.3, level: 0.61, width: 0.7 },
         environment: { kind: 'rain', amount: 0.35, position: 0.7, restlessness: 0.1 },
         azimuthDeg: 25,
       },

@@ -13,7 +13,7 @@ import { STARTER_PRESETS } from '.';
 const RENDER_SECONDS = 60;
 /** Covers the fade-in and the attack of the first chord. */
 const ONSET_SECONDS = 3;
-const TARGET_LOUDNESS_LUFS = -24;
+const TARGET_LOUDNESS_LUFS = -24.5;
 const LIMITER_CEILING_DB = -1;
 /** Momentary loudness has one value per 100 ms. */
 const RISE_HOP_COUNT = 4;
