@@ -27,10 +27,10 @@ export function AccessStatus(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { access, remainingSeconds, text } = useAccessSummary();
-  const size = useWindowLayout().isCompact ? 96 : 140;
+  const size = useWindowLayout().isCompact ? 96 : 128;
 
   return (
-    <View className="items-center gap-2 px-2 pt-4">
+    <View className="items-center gap-2 px-2 pt-7">
       <View aria-hidden className="mb-2 items-center justify-center" style={{ width: size, height: size }}>
         <GlassOrb diameter={size * 0.78} {...ORBS[access]} />
         {access === 'trial' && (

@@ -37,7 +37,7 @@ export function PlanForm({ products }: PlanFormProps): ReactNode {
         ))}
       </View>
       <Button
-        variant="primary"
+        variant={isSubscribed ? 'secondary' : 'primary'}
         label={isPurchasing ? t('unlock.purchasing') : t(`unlock.${plan}.action`, { price })}
         isBusy={isPurchasing}
         onPress={startPurchase}

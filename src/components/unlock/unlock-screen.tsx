@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Columns } from '@/components/layout/columns';
 import { ScrollScreen } from '@/components/layout/scroll-screen';
 import { PrivacyRow } from '@/components/settings/privacy-row';
@@ -8,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
+import { SectionLabel } from '@/components/ui/section-label';
 import { useAccessSummary } from '@/hooks/use-access-summary';
 import { useStoreAction } from '@/hooks/use-store-action';
 import { useEntitlementStore } from '@/hooks/use-stores';
@@ -49,7 +51,7 @@ export function UnlockScreen(): ReactNode {
                 onPress={startVerification}
               />
             )}
-            {access !== 'unverified' && access !== 'lifetime' && <PlanOffer key={String(hasPaid)} />}
+            {!hasPaid && <PlanOffer />}
             {!isPaidState(access) && <Button label={t('unlock.restore')} isBusy={isRestoring} onPress={startRestore} />}
             <Card>
               <SupportIdRow />
@@ -57,6 +59,12 @@ export function UnlockScreen(): ReactNode {
               {hasPaid && <SubscriptionRow />}
               <PrivacyRow />
             </Card>
+            {access === 'subscribed' && (
+              <View className="gap-2">
+                <SectionLabel label={t('unlock.upgrade')} />
+                <PlanOffer />
+              </View>
+            )}
           </>
         }
       />
