@@ -1,18 +1,10 @@
 import { BiquadCoefficients } from './biquad-coefficients';
 import { flushDenormal } from './math';
 
-/** A second-order filter in transposed direct form II. For a fast-moving cutoff, use `StateVariableFilter`. */
+/** A second-order filter in transposed direct form II, for coefficients that do not change. */
 export class Biquad extends BiquadCoefficients {
-  state1: number = 0;
-  state2: number = 0;
-
-  /** Call `flushState` once per block when the input can fall silent. */
-  processSample(input: number): number {
-    const output: number = this.b0 * input + this.state1;
-    this.state1 = this.b1 * input + this.state2 - this.a1 * output;
-    this.state2 = this.b2 * input - this.a2 * output;
-    return output;
-  }
+  private state1: number = 0;
+  private state2: number = 0;
 
   /** Filters `samples` in place. */
   processBlock(samples: Float64Array): void {
@@ -33,15 +25,5 @@ export class Biquad extends BiquadCoefficients {
     }
     this.state1 = flushDenormal(state1);
     this.state2 = flushDenormal(state2);
-  }
-
-  flushState(): void {
-    this.state1 = flushDenormal(this.state1);
-    this.state2 = flushDenormal(this.state2);
-  }
-
-  resetState(): void {
-    this.state1 = 0;
-    this.state2 = 0;
   }
 }

@@ -1,7 +1,7 @@
-/** A circular buffer. A delay of 0 reads the sample that was written last. */
+/** A circular buffer whose length is a power of two. Its owner reads and writes `samples` in its own loop. */
 export class DelayLine {
   readonly samples: Float64Array;
-  /** The buffer length, a power of two, minus 1. */
+  /** The buffer length minus 1. */
   readonly indexMask: i32;
   /** Where the next sample is written. */
   writeIndex: i32 = 0;
@@ -11,25 +11,5 @@ export class DelayLine {
     while (length < maxDelayFrames + 2) length *= 2;
     this.samples = new Float64Array(length);
     this.indexMask = length - 1;
-  }
-
-  writeSample(sample: number): void {
-    this.samples[this.writeIndex] = sample;
-    this.writeIndex = (this.writeIndex + 1) & this.indexMask;
-  }
-
-  readSample(delayFrames: i32): number {
-    return this.samples[(this.writeIndex - 1 - delayFrames) & this.indexMask];
-  }
-
-  /** Reads a fractional delay by linear interpolation. */
-  readInterpolatedSample(delayFrames: number): number {
-    const wholeFrames: i32 = Math.floor(delayFrames) as i32;
-    const newer: number = this.readSample(wholeFrames);
-    return newer + (this.readSample(wholeFrames + 1) - newer) * (delayFrames - (wholeFrames as number));
-  }
-
-  resetState(): void {
-    this.samples.fill(0);
   }
 }

@@ -6,7 +6,7 @@ import { TIMER_FADE_SECONDS_RANGE, TIMER_SECONDS_RANGE } from '../ranges';
 import { Status } from '../status-layout';
 
 /** The attenuation at the end of the fade, which is linear in dB. */
-export const TIMER_FADE_DEPTH_DB: number = 50;
+const FADE_DEPTH_DB: number = 50;
 /** The speed of the return to full level after the timer is extended or cancelled. */
 const MAX_RISE_DB_PER_SECOND: number = 15;
 /** Fast enough for the shortest fade. */
@@ -64,6 +64,6 @@ export class SleepTimer {
 
   private getTargetGainDb(): number {
     if (this.remainingFrameCount === 0 || this.remainingFrameCount >= this.fadeFrameCount) return 0;
-    return -TIMER_FADE_DEPTH_DB * (1 - this.remainingFrameCount / this.fadeFrameCount);
+    return -FADE_DEPTH_DB * (1 - this.remainingFrameCount / this.fadeFrameCount);
   }
 }

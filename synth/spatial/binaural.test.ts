@@ -79,3 +79,11 @@ it.each([0, 0.25])('keeps frontal pink noise within 1 LU of stereo at echo %f', 
 
   expect(Math.abs(spatialLufs - stereoLufs)).toBeLessThan(1);
 });
+
+it('is bypassed in mono, where the time difference would cause comb filtering', () => {
+  const [stereo, spatial] = ['stereo', 'spatial'].map(
+    (mode) => renderScene({ nodes: [{ azimuthDeg: 40 }], output: { mode, mono: true } }, 0.1).left,
+  );
+
+  expect(spatial).toEqual(stereo);
+});

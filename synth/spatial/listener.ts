@@ -2,7 +2,7 @@ import { Fade } from '../dsp/fade';
 import { RADIANS_PER_DEGREE, SmoothedAngle, wrapSignedDegrees } from '../dsp/smoothed-angle';
 import { OutputModeKind } from '../kinds';
 import { Parameter } from '../parameter-layout';
-import { decodeEnum, decodeSerial } from '../parameter-values';
+import { decodeEnum, decodeFlag, decodeSerial } from '../parameter-values';
 
 const MODE_CROSSFADE_SECONDS: number = 0.3;
 /** Bridges the interval between two samples of the motion sensor. */
@@ -35,7 +35,8 @@ export class Listener {
     if (!this.isTracking || recenterSerial !== this.recenterSerial) this.reference.jumpToTarget();
     this.recenterSerial = recenterSerial;
     this.isTracking = mode === OutputModeKind.HeadTracked;
-    this.binauralFade.isOn = mode !== OutputModeKind.Stereo;
+    // Summing the ears to mono would turn their time difference into a comb filter.
+    this.binauralFade.isOn = mode !== OutputModeKind.Stereo && !decodeFlag(parameters[Parameter.Mono]);
   }
 
   /** `radians` is positive leftward. A value that is not finite is ignored. */

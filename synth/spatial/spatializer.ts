@@ -11,11 +11,9 @@ import { MixBus } from './mix-bus';
 
 // A side gain w gives the two channels a correlation of (1 - w²) / (1 + w²).
 const STEREO_SIDE_GAIN: number = 0.75;
-const BINAURAL_SIDE_GAIN: number = 0.35;
+const BINAURAL_SIDE_GAIN: number = 0.5;
 /** Below 1, so that a source at the side leaves some sound in the far channel. */
 const MAX_PAN: number = 0.85;
-/** Matches the loudness of frontal pink noise in the two modes. */
-const BINAURAL_GAIN: number = 1;
 
 /** Positions one mid and side source: distance, the room send, and stereo panning or binaural rendering. */
 export class Spatializer {
@@ -58,7 +56,7 @@ export class Spatializer {
     const channelGain: number = (gain * this.distanceGain) / Math.sqrt(1 + sideGain * sideGain);
     const relativeDegrees: number = azimuthDegrees - listener.yawDegrees;
     this.addStereoBlock((1 - binauralMix) * channelGain, relativeDegrees, bus);
-    const earGain: number = binauralMix * channelGain * Math.SQRT1_2 * BINAURAL_GAIN;
+    const earGain: number = binauralMix * channelGain * Math.SQRT1_2;
     this.leftEar.addBlock(-relativeDegrees, earGain, bus.left);
     this.rightEar.addBlock(relativeDegrees, earGain, bus.right);
   }

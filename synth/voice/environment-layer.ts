@@ -16,4 +16,9 @@ export class EnvironmentLayer {
     this.toneFilter = new ToneFilter(centerHz, sampleRate);
     this.fade = new Fade(sampleRate);
   }
+
+  jumpToTarget(): void {
+    this.fade.jumpToTarget();
+    this.toneFilter.resetState();
+  }
 }

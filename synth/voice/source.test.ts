@@ -4,7 +4,9 @@ import { measureLoudnessLufs, measureMomentaryLoudnessLufs } from '../../scripts
 import { applyScene, renderScene, renderSeconds, startScene } from '../../scripts/audio/scene';
 import { getThirdOctaveDensityDb, measurePowerSpectrum, measureSlopeDbPerOctave } from '../../scripts/audio/spectrum';
 import { getMean, measurePeak } from '../../scripts/audio/statistics';
-import { measureSceneLoudnessLufs, traceNodeStatus } from '../../test/support/synth-controls';
+import { applyParameterValues, measureSceneLoudnessLufs, traceNodeStatus } from '../../test/support/synth-controls';
+import { EnvironmentKind } from '../kinds';
+import { getNodeParameterIndex, NodeParameter } from '../parameter-layout';
 import { NodeStatus } from '../status-layout';
 
 function createScene(node) {
@@ -92,6 +94,19 @@ it.each([
 
   const { left, right } = renderSeconds(synth, 1.5);
   expect(Math.min(...measureMomentaryLoudnessLufs([left, right]))).toBeGreaterThan(-28);
+});
+
+it('fades in an environment that was last switched off during a pause', () => {
+  const synth = startScene(createScene({ env: 'fan' }));
+  renderSeconds(synth, 1);
+  applyScene(synth, createScene({}));
+  applyParameterValues(synth, { StartSerial: 2 });
+  renderSeconds(synth, 1);
+
+  synth.parameters[getNodeParameterIndex(0, NodeParameter.Environment)] = EnvironmentKind.Fan;
+  synth.exports.applyParameters();
+
+  expect(measurePeak(renderSeconds(synth, 0.005).left)).toBeLessThan(0.002);
 });
 
 it('is silent with neither noise nor an environment', () => {

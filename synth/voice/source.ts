@@ -46,8 +46,9 @@ export class Source {
 
   setTargets(settings: NodeSettings): void {
     this.noiseFade.isOn = settings.isNoiseOn;
+    const isEnvironmentMuted: boolean = settings.isNoiseOn && settings.environmentMix === 0;
     for (let index: i32 = 0; index < this.layers.length; index++) {
-      this.layers[index].fade.isOn = this.layers[index].kind === settings.environment;
+      this.layers[index].fade.isOn = !isEnvironmentMuted && this.layers[index].kind === settings.environment;
     }
     this.color.target = settings.color;
     this.tilt.target = settings.tilt;
@@ -61,7 +62,7 @@ export class Source {
   jumpToTargets(): void {
     this.noise.resetState();
     this.noiseFade.jumpToTarget();
-    for (let index: i32 = 0; index < this.layers.length; index++) this.layers[index].fade.jumpToTarget();
+    for (let index: i32 = 0; index < this.layers.length; index++) this.layers[index].jumpToTarget();
     this.color.jumpToTarget();
     this.tilt.jumpToTarget();
     this.width.jumpToTarget();

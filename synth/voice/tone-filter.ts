@@ -57,6 +57,10 @@ export class ToneFilter {
     }
   }
 
+  resetState(): void {
+    this.inputRamp.end = this.firstStageRamp.end = this.secondStageRamp.end = 0;
+  }
+
   private addBands(coefficient: number, bus: MixBus): void {
     const midInput: Float64Array = bus.environmentMid;
     const sideInput: Float64Array = bus.environmentSide;

@@ -8,11 +8,13 @@ import { MixBus } from '../mix-bus';
 import { Diffuser } from './diffuser';
 import { EarlyReflections } from './early-reflections';
 import { FeedbackNetwork } from './feedback-network';
-import { getRoomDecaySeconds } from './room-decay';
 
 const ECHO_SMOOTHING_SECONDS: number = 0.05;
 /** Slow enough that the steps of the loop gains from block to block are inaudible. */
 const SIZE_SMOOTHING_SECONDS: number = 0.3;
+// The time in which low frequencies decay by 60 dB.
+const SHORTEST_DECAY_SECONDS: number = 0.3;
+const LONGEST_DECAY_SECONDS: number = 6;
 const SMALLEST_DELAY_SCALE: number = 0.2;
 /** At echo 1, a source at the default distance has equal direct and reverberant power. */
 const FULL_ECHO_GAIN: number = Math.SQRT1_2;
@@ -85,7 +87,7 @@ export class Room {
     if (size === this.appliedSize) return;
     this.appliedSize = size;
     this.delayScale = interpolateExponential(SMALLEST_DELAY_SCALE, 1, size);
-    this.decaySeconds = getRoomDecaySeconds(size);
+    this.decaySeconds = interpolateExponential(SHORTEST_DECAY_SECONDS, LONGEST_DECAY_SECONDS, size);
     this.network.setDecay(this.delayScale, this.decaySeconds);
   }
 
