@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { AppRoot } from '@/app-root';
 import { AppProviders } from '@/providers/app-providers';
 import { createRuntime } from '@/runtime';
+import { BrowserRoot } from './browser-root';
 import { createBrowserServices } from './create-browser-services';
 import { DeviceSimulator } from './simulator/device-simulator';
 import { createSimulatedDevice } from './simulator/simulated-device';
@@ -14,12 +15,10 @@ const hasSimulator = new URLSearchParams(location.search).get('simulator') !== '
 Object.assign(globalThis, { lullglass: { runtime, ...device } });
 
 registerRootComponent(() => (
-  <>
-    <AppRoot runtime={runtime} />
-    {hasSimulator && (
-      <AppProviders runtime={runtime}>
-        <DeviceSimulator device={device} />
-      </AppProviders>
-    )}
-  </>
+  <AppProviders runtime={runtime}>
+    <BrowserRoot>
+      <AppRoot runtime={runtime} />
+      {hasSimulator && <DeviceSimulator device={device} />}
+    </BrowserRoot>
+  </AppProviders>
 ));

@@ -4,26 +4,32 @@ import { AppText } from '@/components/ui/app-text';
 
 export interface ScreenHeaderProps {
   title: string;
+  /** A mark directly after the title. */
+  titleAccessory?: ReactNode;
   /** A line of text, or a component such as the trial meter. */
   subtitle?: ReactNode;
   /** Round buttons at the end of the header. */
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, titleAccessory, subtitle, actions }: ScreenHeaderProps): ReactNode {
   return (
     <View className="min-h-13 flex-row items-center gap-2">
       <View className="flex-1">
-        <AppText
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.7}
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </AppText>
+        <View className="flex-row items-center gap-2">
+          <AppText
+            role="heading"
+            className="shrink"
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.7}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </AppText>
+          {titleAccessory}
+        </View>
         {typeof subtitle !== 'string' && subtitle}
         {typeof subtitle === 'string' && (
           <AppText variant="description" tone="muted" numberOfLines={2}>

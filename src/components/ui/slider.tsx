@@ -1,7 +1,7 @@
 import NativeSlider from '@react-native-community/slider';
 import { clampNumber } from '@synth/dsp/math';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { I18nManager, Platform, View } from 'react-native';
 import { useLanguage } from '@/hooks/use-language';
 import { useRuntime } from '@/providers/runtime-context';
 import { useTheme } from '@/providers/theme-provider';
@@ -10,6 +10,11 @@ import { getAdjustableProps } from '@/utils/adjustable-props';
 /** Screen reader steps from one end of the range to the other. */
 const ACCESSIBILITY_STEP_COUNT = 20;
 const UNIT_RANGE = { minimum: 0, maximum: 1 };
+
+/** Android's slider follows the layout direction. iOS's follows the device language, which may differ from the app's. */
+function needsInversion(direction: 'ltr' | 'rtl'): boolean {
+  return Platform.OS !== 'android' && (direction === 'rtl') !== I18nManager.getConstants().isRTL;
+}
 
 export interface SliderProps {
   label: string;
@@ -34,7 +39,8 @@ export function Slider({
   onChange,
 }: SliderProps): ReactNode {
   const { colors, scheme } = useTheme();
-  const { direction } = useLanguage();
+  const language = useLanguage();
+  const direction = isAlwaysLeftToRight ? 'ltr' : language.direction;
   const mixStore = useRuntime().stores.mix;
   // The native slider counts steps from the minimum, because it rounds values to single precision and treats 0 as unset.
   const stepCount = Math.round((range.maximum - range.minimum) / step);
@@ -63,15 +69,14 @@ export function Slider({
 
   return (
     <View {...getAdjustableProps(label, valueText, handleStep)}>
-      {/* Android mirrors a slider inside a right-to-left layout and iOS does not, so `inverted` does it for both. */}
-      <View aria-hidden style={{ direction: 'ltr' }}>
+      <View aria-hidden style={{ direction }}>
         <NativeSlider
           style={{ height: 44 }}
           value={dragStartIndex ?? stepIndex}
           minimumValue={0}
           maximumValue={stepCount}
           step={1}
-          inverted={direction === 'rtl' && !isAlwaysLeftToRight}
+          inverted={needsInversion(direction)}
           tapToSeek
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.track}
