@@ -6,7 +6,7 @@ import { Syrinx } from './syrinx';
 import { Territory } from './territories';
 import { Woodland } from './woodland';
 
-const AMPLITUDE: number = 0.35;
+const AMPLITUDE: number = 0.276;
 const PITCH_SPREAD: number = 0.07;
 const DISTANCE_SPREAD: number = 0.15;
 const MAX_PAN: number = 0.85;
@@ -16,8 +16,9 @@ const REST_SPREAD: number = 0.6;
 const MIN_REPLY_DELAY_SECONDS: number = 0.15;
 const MAX_REPLY_DELAY_SECONDS: number = 0.7;
 
-/** The singer in one territory. After a bout of songs, an individual of another species takes over a new perch. */
+/** The singer in one territory. After a bout of songs, a new individual takes over from a new perch. */
 export class Bird {
+  isSinging: boolean = false;
   private readonly blockSeconds: number;
   private readonly random: Random;
   private readonly territory: Territory;
@@ -26,7 +27,7 @@ export class Bird {
   private species: BirdSpecies;
   private distanceMeters: number = 0;
   private remainingSongCount: i32 = 0;
-  private isSinging: boolean = false;
+  private isReplyPending: boolean = false;
   private remainingRestSeconds: number;
   private syllableElapsedSeconds: number = 0;
 
@@ -43,7 +44,7 @@ export class Bird {
   /** Returns true if a song ended in this block. */
   addBlock(woodland: Woodland): boolean {
     if (!this.isSinging) {
-      this.remainingRestSeconds -= this.blockSeconds * woodland.activity;
+      this.remainingRestSeconds -= this.blockSeconds * (this.isReplyPending ? 1 : woodland.activity);
       if (this.remainingRestSeconds <= 0) this.startSong();
       return false;
     }
@@ -53,6 +54,7 @@ export class Bird {
       this.isSinging = this.song.advanceSyllable();
     }
     this.syrinx.amplitude = AMPLITUDE * this.species.gain * woodland.gain;
+    this.syrinx.position = woodland.position;
     this.syrinx.oscillator.distanceMeters = this.distanceMeters + woodland.distanceMeters;
     this.syrinx.addBlock(this.song, this.syllableElapsedSeconds);
     return !this.isSinging;
@@ -61,6 +63,7 @@ export class Bird {
   /** Cuts the current rest short. A bird that is singing ignores it. */
   scheduleReply(): void {
     if (this.isSinging) return;
+    this.isReplyPending = true;
     this.remainingRestSeconds = this.random.nextInRange(MIN_REPLY_DELAY_SECONDS, MAX_REPLY_DELAY_SECONDS);
   }
 
@@ -69,6 +72,7 @@ export class Bird {
     this.remainingSongCount--;
     this.remainingRestSeconds = this.territory.restSeconds * (1 + REST_SPREAD * this.random.nextBipolar());
     this.isSinging = true;
+    this.isReplyPending = false;
     this.song.startSong(this.species);
   }
 

@@ -7,7 +7,8 @@ import { TERRITORIES } from './territories';
 import { Woodland } from './woodland';
 
 const DECAY_SECONDS: number = 0.85;
-const AIR_AMPLITUDE: number = 0.024;
+const AIR_AMPLITUDE: number = 0.022;
+const NEARBY_DISTANCE_METERS: number = 30;
 const MIN_REPLY_PROBABILITY: number = 0.05;
 const MAX_REPLY_PROBABILITY: number = 0.45;
 
@@ -31,12 +32,20 @@ export class Birds implements Environment {
   }
 
   renderBlock(controls: EnvironmentControls, mid: Float64Array, side: Float64Array): void {
-    this.woodland.advanceBlock(controls);
+    this.woodland.advanceBlock(controls, this.countNearbySingers());
     for (let index: i32 = 0; index < this.birds.length; index++) {
       const hasSongEnded: boolean = this.birds[index].addBlock(this.woodland);
       if (hasSongEnded) this.inviteReply(index, controls.restlessness);
     }
     this.field.renderBlock(controls, AIR_AMPLITUDE, mid, side);
+  }
+
+  private countNearbySingers(): i32 {
+    let singerCount: i32 = 0;
+    for (let index: i32 = 0; index < this.birds.length; index++) {
+      if (this.birds[index].isSinging && TERRITORIES[index].distanceMeters < NEARBY_DISTANCE_METERS) singerCount++;
+    }
+    return singerCount;
   }
 
   private inviteReply(singerIndex: i32, restlessness: number): void {

@@ -3,6 +3,7 @@ import { Random } from '../../dsp/random';
 import { CallOscillator } from '../shared/call-oscillator';
 import { Fluctuation } from '../shared/fluctuation';
 import { OutdoorField } from '../shared/outdoor-field';
+import { getAbsorptionGain } from '../shared/source-field';
 import { Syllable } from './song-grammar';
 import { SongSequencer } from './song-sequencer';
 
@@ -16,9 +17,9 @@ const TRILL_AMPLITUDE_COUPLING: number = 6;
 /** Evaluates the Catmull-Rom spline through `points` at `progress`, in [0, 1). */
 function interpolateContour(points: number[], progress: number): number {
   const lastIndex: i32 = points.length - 1;
-  const position: number = progress * (lastIndex as number);
-  const index: i32 = Math.floor(position) as i32;
-  const fraction: number = position - (index as number);
+  const exactIndex: number = progress * (lastIndex as number);
+  const index: i32 = Math.floor(exactIndex) as i32;
+  const fraction: number = exactIndex - (index as number);
   const start: number = points[index];
   const end: number = points[index + 1];
   const rise: number = end - start;
@@ -42,6 +43,8 @@ export class Syrinx {
   /** The individual's frequency factor. */
   pitch: number = 1;
   amplitude: number = 0;
+  /** The listener's position control, which sets how much the foliage in between muffles the song. */
+  position: number = 0;
   private readonly random: Random;
   private readonly pressure: Fluctuation;
 
@@ -66,6 +69,7 @@ export class Syrinx {
       interpolateLinear(song.startPitch, song.endPitch, progress) *
       (1 + trill + PITCH_JITTER * this.random.nextBipolar());
     const gain: number = song.gain * getEnvelopeGain(progress) * pressure * (1 - TRILL_AMPLITUDE_COUPLING * trill);
-    this.oscillator.addBlock(pitch * interpolateContour(syllable.contourHz, progress), this.amplitude * gain);
+    const frequencyHz: number = pitch * interpolateContour(syllable.contourHz, progress);
+    this.oscillator.addBlock(frequencyHz, this.amplitude * gain * getAbsorptionGain(frequencyHz, this.position));
   }
 }

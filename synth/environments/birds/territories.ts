@@ -1,6 +1,7 @@
 import { BirdSpecies } from './song-grammar';
 import { BLACKBIRD } from './species/blackbird';
 import { CHAFFINCH } from './species/chaffinch';
+import { CHIFFCHAFF } from './species/chiffchaff';
 import { GREAT_TIT } from './species/great-tit';
 import { HOUSE_SPARROW } from './species/house-sparrow';
 import { ROBIN } from './species/robin';
@@ -19,11 +20,11 @@ export class Territory {
 }
 
 export const TERRITORIES: Territory[] = [
-  { species: [ROBIN, WILLOW_WARBLER], distanceMeters: 15, restSeconds: 7, rivalIndex: 3 },
-  { species: [BLACKBIRD, SONG_THRUSH], distanceMeters: 20, restSeconds: 8, rivalIndex: 4 },
-  { species: [CHAFFINCH, GREAT_TIT], distanceMeters: 17, restSeconds: 8, rivalIndex: 0 },
+  { species: [ROBIN, WILLOW_WARBLER], distanceMeters: 15, restSeconds: 9, rivalIndex: 3 },
+  { species: [BLACKBIRD], distanceMeters: 18, restSeconds: 9, rivalIndex: 4 },
+  { species: [CHAFFINCH, GREAT_TIT, SONG_THRUSH], distanceMeters: 17, restSeconds: 10, rivalIndex: 0 },
   { species: [CHAFFINCH, ROBIN, WILLOW_WARBLER], distanceMeters: 40, restSeconds: 5, rivalIndex: 2 },
   { species: [BLACKBIRD, GREAT_TIT, SONG_THRUSH], distanceMeters: 60, restSeconds: 4, rivalIndex: 1 },
-  { species: [HOUSE_SPARROW], distanceMeters: 21, restSeconds: 3, rivalIndex: 5 },
+  { species: [CHIFFCHAFF, HOUSE_SPARROW], distanceMeters: 21, restSeconds: 4, rivalIndex: 3 },
   { species: [WOOD_PIGEON], distanceMeters: 60, restSeconds: 70, rivalIndex: 4 },
 ];

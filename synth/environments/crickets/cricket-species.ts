@@ -28,11 +28,11 @@ export const TREE_CRICKET: CricketSpecies = {
   carrierHz: 2300,
   pulseGlide: 0.04,
   pulseRateHz: 46,
-  pulseDutyCycle: 0.75,
+  pulseDutyCycle: 0.68,
   minPulseCount: 5,
   maxPulseCount: 9,
   chirpGapSeconds: 0.36,
-  amplitude: 0.55,
+  amplitude: 0.62,
 };
 
 export const TRILLING_CRICKET: CricketSpecies = {

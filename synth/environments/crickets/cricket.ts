@@ -5,7 +5,7 @@ import { CricketSite } from './cricket-sites';
 import { CricketSpecies } from './cricket-species';
 import { Meadow } from './meadow';
 
-const AMPLITUDE: number = 0.205;
+const AMPLITUDE: number = 0.2;
 const HARMONIC_GAIN: number = 0.06;
 const CARRIER_SPREAD: number = 0.06;
 const TEMPO_SPREAD: number = 0.15;

@@ -9,7 +9,7 @@ import { FarChorus } from './far-chorus';
 import { Meadow } from './meadow';
 
 const DECAY_SECONDS: number = 0.45;
-const AIR_AMPLITUDE: number = 0.036;
+const AIR_AMPLITUDE: number = 0.043;
 const MIN_CRICKET_COUNT: number = 2;
 const MIN_CHORUS_AMPLITUDE: number = 0.008;
 const MAX_CHORUS_AMPLITUDE: number = 0.048;

@@ -7,8 +7,8 @@ const TEMPERATURE_RATE_HZ: number = 0.007;
 const TEMPERATURE_TEMPO_DEPTH: number = 0.08;
 const TEMPERATURE_PITCH_DEPTH: number = 0.015;
 const BREEZE_RATE_HZ: number = 0.22;
-const MAX_BREEZE_DEPTH: number = 0.5;
-const MAX_DISTANCE_METERS: number = 12;
+const MAX_BREEZE_DEPTH: number = 0.4;
+const MAX_DISTANCE_METERS: number = 10;
 
 /** The conditions that all crickets share. */
 export class Meadow {

@@ -6,10 +6,11 @@ import { HarmonicOscillator } from './harmonic-oscillator';
 import { REFERENCE_SHAFT_HZ, Rotor } from './rotor';
 
 const BLADE_COUNT: number = 7;
-const HARMONIC_AMPLITUDES: number[] = [0.052, 0.034, 0.007, 0.007];
+const HARMONIC_AMPLITUDES: number[] = [0.058, 0.038, 0.008, 0.008];
 const INFLOW_RATE_HZ: number = 2.5;
 const INFLOW_DEPTH: number = 0.18;
-const FAR_ATTENUATION: number = 0.35;
+const SWIVEL_GAIN_DEPTH: number = 0.2;
+const FAR_ATTENUATION: number = 0.25;
 
 /** The blade-passing frequency and its harmonics. Turbulence in the inflow modulates each one independently. */
 export class BladeTones {
@@ -24,7 +25,8 @@ export class BladeTones {
   }
 
   addBlock(rotor: Rotor, position: number): void {
-    const gain: number = rotor.speed * rotor.speed * (1 - FAR_ATTENUATION * position);
+    const gain: number =
+      rotor.speed * rotor.speed * (1 + SWIVEL_GAIN_DEPTH * rotor.facing) * (1 - FAR_ATTENUATION * position);
     for (let index: i32 = 0; index < HARMONIC_AMPLITUDES.length; index++) {
       const inflow: number = this.inflows[index].nextValue();
       this.oscillator.amplitudes[index] = gain * HARMONIC_AMPLITUDES[index] * (1 + INFLOW_DEPTH * inflow);

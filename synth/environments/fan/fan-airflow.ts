@@ -4,12 +4,12 @@ import { MidSideBus } from '../shared/mid-side-bus';
 import { TurbulenceBand } from '../shared/turbulence-band';
 import { REFERENCE_SHAFT_HZ, Rotor } from './rotor';
 
-const AMPLITUDE: number = 0.044;
+const AMPLITUDE: number = 0.05;
 const CENTER_HZ: number = 800;
 const QUALITY_FACTOR: number = 0.32;
 const NEAR_ROLLOFF_HZ: number = 8000;
-const FAR_ROLLOFF_HZ: number = 450;
-const SWIVEL_GAIN_DEPTH: number = 0.3;
+const FAR_ROLLOFF_HZ: number = 600;
+const SWIVEL_GAIN_DEPTH: number = 0.5;
 const SWIVEL_ROLLOFF_DEPTH: number = 0.45;
 const SWIVEL_PAN_DEPTH: number = 0.25;
 /** Blades are never identical, so their noise is modulated once per revolution. */

@@ -9,7 +9,7 @@ import { Rotor } from './rotor';
 
 const RESONANCE_CENTERS_HZ: number[] = [90, 500, 1250];
 const RESONANCE_QUALITY_FACTORS: number[] = [3, 9, 4];
-const RESONANCE_AMPLITUDES: number[] = [0.036, 0.033, 0.023];
+const RESONANCE_AMPLITUDES: number[] = [0.041, 0.037, 0.025];
 
 /** An electric fan. Amount is its speed, position its distance, and restlessness how far its head swivels. */
 export class Fan implements Environment {

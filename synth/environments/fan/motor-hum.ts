@@ -6,10 +6,10 @@ import { HarmonicOscillator } from './harmonic-oscillator';
 
 /** The magnetic force peaks twice per cycle of a 60 Hz supply. */
 const HUM_HZ: number = 120;
-const HARMONIC_AMPLITUDES: number[] = [0.021, 0.006, 0.01, 0.002];
+const HARMONIC_AMPLITUDES: number[] = [0.024, 0.007, 0.011, 0.002];
 const SUPPLY_DRIFT_DEPTH: number = 0.004;
 const SUPPLY_DRIFT_RATE_HZ: number = 0.1;
-const FAR_ATTENUATION: number = 0.3;
+const FAR_ATTENUATION: number = 0.25;
 
 /** The vibration of the motor's laminations. Its pitch follows the supply, not the shaft. */
 export class MotorHum {

@@ -35,6 +35,6 @@ export class Rotor {
     this.speed = interpolateLinear(MIN_SPEED, MAX_SPEED, controls.amount) * (1 + SPEED_DRIFT_DEPTH * drift);
     this.swivelPhase += this.blockSeconds * SWIVEL_RATE_HZ * (1 + SWIVEL_RATE_DRIFT_DEPTH * drift);
     if (this.swivelPhase >= 1) this.swivelPhase -= 1;
-    this.facing = controls.restlessness * Math.cos(TWO_PI * this.swivelPhase);
+    this.facing = controls.restlessness * controls.restlessness * Math.cos(TWO_PI * this.swivelPhase);
   }
 }

@@ -22,6 +22,8 @@ export class CallOscillator {
   private sine: number = 0;
   private angularFrequency: number = 0;
   private amplitude: number = 0;
+  private receivedHarmonicGain: number = 0;
+  private sendGain: number = 0;
 
   constructor(field: OutdoorField) {
     this.field = field;
@@ -38,21 +40,18 @@ export class CallOscillator {
     const spreadingGain: number = REFERENCE_DISTANCE_METERS / this.distanceMeters;
     const nyquistMargin: number = Math.max(0, 0.5 - (2 * frequencyHz) / sampleRate);
     const harmonicFade: number = Math.min(1, nyquistMargin / HARMONIC_FADE_BANDWIDTH);
-    this.addSweep(
-      angularFrequency,
-      sourceAmplitude * absorption * spreadingGain,
-      // Twice the frequency has four times the absorption, one of which the amplitude already contains.
-      this.harmonicGain * harmonicFade * absorption * absorption * absorption,
-      SCATTER_GAIN / Math.sqrt(spreadingGain),
-    );
+    // Twice the frequency has four times the absorption, one of which the amplitude already contains.
+    this.receivedHarmonicGain = this.harmonicGain * harmonicFade * absorption * absorption * absorption;
+    this.sendGain = SCATTER_GAIN / Math.sqrt(spreadingGain);
+    this.addSweep(angularFrequency, sourceAmplitude * absorption * spreadingGain);
   }
 
   /** Fades out over one block if the previous block sounded. */
   addSilentBlock(): void {
-    if (this.amplitude !== 0) this.addSweep(this.angularFrequency, 0, 0, 0);
+    if (this.amplitude !== 0) this.addSweep(this.angularFrequency, 0);
   }
 
-  private addSweep(endAngularFrequency: number, endAmplitude: number, harmonicGain: number, sendGain: number): void {
+  private addSweep(endAngularFrequency: number, endAmplitude: number): void {
     const mid: Float64Array = this.field.bus.mid;
     const side: Float64Array = this.field.bus.side;
     const send: Float64Array = this.field.reverb.input;
@@ -63,7 +62,9 @@ export class CallOscillator {
     const pan: number = this.pan;
     // The quadrature component gives `side` the power of `mid` at every pan.
     const quadratureGain: number = Math.sqrt(1 - pan * pan);
-    const productGain: number = 2 * harmonicGain;
+    // sin(2x) is 2 sin(x) cos(x).
+    const productGain: number = 2 * this.receivedHarmonicGain;
+    const sendGain: number = this.sendGain;
     let stepCosine: number = Math.cos(this.angularFrequency);
     let stepSine: number = Math.sqrt(1 - stepCosine * stepCosine);
     let cosine: number = this.cosine;

@@ -11,7 +11,7 @@ const AIR_QUALITY_FACTOR: number = 0.15;
 const AIR_SHELF_HZ: number = 170;
 const NEAR_AIR_SHELF_GAIN: number = 0.15;
 const FAR_AIR_SHELF_GAIN: number = 0.06;
-const BREEZE_DEPTH: number = 0.6;
+const BREEZE_DEPTH: number = 0.85;
 
 /** The open air around calling animals, at half the output rate: a faint breeze and the scattering of their calls. */
 export class OutdoorField {

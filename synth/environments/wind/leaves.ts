@@ -1,14 +1,15 @@
 import { BLOCK_FRAME_COUNT } from '../../constants';
 import { getSmoothingCoefficient, interpolateLinear } from '../../dsp/math';
+import { PoissonProcess } from '../../dsp/poisson-process';
 import { Random } from '../../dsp/random';
 import { Fluctuation } from '../shared/fluctuation';
 import { MidSideBus } from '../shared/mid-side-bus';
 import { TurbulenceBand } from '../shared/turbulence-band';
 import { WindField } from './wind-field';
 
-const OPEN_AMPLITUDE: number = 0.007;
+const OPEN_AMPLITUDE: number = 0.0105;
 const SHELTERED_AMPLITUDE: number = 0.001;
-const OPEN_CENTER_HZ: number = 5000;
+const OPEN_CENTER_HZ: number = 4600;
 const SHELTERED_CENTER_HZ: number = 2400;
 const QUALITY_FACTOR: number = 0.7;
 const ROLLOFF_HZ: number = 6000;
@@ -18,7 +19,7 @@ const SWAY_RATE_HZ: number = 2.2;
 const SWAY_DEPTH: number = 0.25;
 const COLLISION_RATE_HZ: number = 40;
 const COLLISION_DECAY_SECONDS: number = 0.008;
-const COLLISION_GAIN: number = 0.9;
+const COLLISION_GAIN: number = 1.1;
 
 /** The rustle of a tree on each side. Branches take time to start and stop swaying, so it lags the gust. */
 export class Leaves {
@@ -47,6 +48,7 @@ class TreeEnvelope {
   private readonly blockSeconds: number;
   private readonly random: Random;
   private readonly sway: Fluctuation;
+  private readonly collisions: PoissonProcess;
   private readonly lagCoefficient: number;
   private readonly collisionDecay: number;
   private laggedSpeed: number = 1;
@@ -56,6 +58,7 @@ class TreeEnvelope {
     this.blockSeconds = (BLOCK_FRAME_COUNT as number) / sampleRate;
     this.random = random;
     this.sway = new Fluctuation(sampleRate, SWAY_RATE_HZ, random);
+    this.collisions = new PoissonProcess(random);
     this.lagCoefficient = getSmoothingCoefficient(lagSeconds, 1 / this.blockSeconds);
     this.collisionDecay = Math.exp(-this.blockSeconds / COLLISION_DECAY_SECONDS);
   }
@@ -64,7 +67,7 @@ class TreeEnvelope {
     this.laggedSpeed += this.lagCoefficient * (windSpeed - this.laggedSpeed);
     const speed: number = this.laggedSpeed;
     this.collisionEnvelope *= this.collisionDecay;
-    if (this.random.nextUnit() < COLLISION_RATE_HZ * speed * this.blockSeconds) {
+    if (this.collisions.nextEventCount(COLLISION_RATE_HZ * speed * this.blockSeconds) > 0) {
       const impactSpeed: number = this.random.nextUnit();
       this.collisionEnvelope += COLLISION_GAIN * impactSpeed * impactSpeed;
     }

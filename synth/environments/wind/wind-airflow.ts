@@ -4,12 +4,12 @@ import { MidSideBus } from '../shared/mid-side-bus';
 import { TurbulenceBand } from '../shared/turbulence-band';
 import { WindField } from './wind-field';
 
-const AMPLITUDE: number = 0.048;
+const AMPLITUDE: number = 0.049;
 const CENTER_HZ: number = 560;
 const QUALITY_FACTOR: number = 1.3;
-const OPEN_ROLLOFF_HZ: number = 2000;
+const OPEN_ROLLOFF_HZ: number = 1700;
 const SHELTERED_ROLLOFF_HZ: number = 450;
-const OPEN_HISS_GAIN: number = 0.1;
+const OPEN_HISS_GAIN: number = 0.04;
 
 /** Broadband flow noise around obstacles. Its level and its frequency both rise with the speed. */
 export class WindAirflow {

@@ -3,12 +3,12 @@ import { MidSideBus } from '../shared/mid-side-bus';
 import { ModulatedBand } from '../shared/modulated-band';
 import { WindField } from './wind-field';
 
-const AMPLITUDE: number = 0.095;
+const AMPLITUDE: number = 0.081;
 const CENTER_HZ: number = 85;
-const QUALITY_FACTOR: number = 1;
+const QUALITY_FACTOR: number = 0.85;
 const ROLLOFF_HZ: number = 300;
-const BUFFET_RATE_HZ: number = 7.5;
-const BUFFET_DEPTH: number = 0.7;
+const BUFFET_RATE_HZ: number = 10;
+const BUFFET_DEPTH: number = 0.62;
 const SHELTER_ATTENUATION: number = 0.15;
 
 /** The low pressure fluctuation of large eddies, which buffets a listener who stands in the open. */

@@ -6,8 +6,10 @@ import { GustProcess } from '../shared/gust-process';
 
 const MIN_MEAN_SPEED: number = 0.72;
 const MAX_MEAN_SPEED: number = 1.28;
-const GUST_DEPTH: number = 0.85;
-const WEATHER_DEPTH: number = 0.09;
+/** Gusts are compressed more than lulls, so that the rare coincidence of all eddies cannot startle a sleeper. */
+const GUST_COMPRESSION: number = 2.3;
+const LULL_COMPRESSION: number = 0.6;
+const WEATHER_DEPTH: number = 0.05;
 const WEATHER_RATE_HZ: number = 0.011;
 const DIRECTION_RATE_HZ: number = 0.2;
 const MAX_PAN: number = 0.3;
@@ -32,8 +34,8 @@ export class WindField {
     const weatherFactor: number = 1 + WEATHER_DEPTH * this.weather.nextValue();
     const meanSpeed: number = weatherFactor * interpolateLinear(MIN_MEAN_SPEED, MAX_MEAN_SPEED, controls.amount);
     const gust: number = this.gusts.nextValue(controls.restlessness);
-    // Compression keeps the rare coincidence of all eddies from startling a sleeper.
-    this.speed = meanSpeed * (1 + (GUST_DEPTH * gust) / (1 + 0.5 * Math.abs(gust)));
+    const compression: number = gust > 0 ? GUST_COMPRESSION : LULL_COMPRESSION;
+    this.speed = meanSpeed * (1 + gust / (1 + compression * Math.abs(gust)));
     this.pan = MAX_PAN * this.direction.nextValue();
   }
 }
