@@ -1,7 +1,7 @@
 // Prebuilds a temporary copy of the project, because prebuild also rewrites package.json.
 import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
-import { AndroidConfig, XML } from 'expo/config-plugins.js';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 import { beforeAll, describe, expect, test } from 'vitest';
 import en from '@/locales/en.json';
 import { createTestDirectory } from './support/builds';
@@ -38,7 +38,7 @@ test('prints no configuration warning', () => {
 });
 
 describe('iOS', () => {
-  let infoPlist;
+  let infoPlist: Record<string, unknown>;
   beforeAll(async () => {
     const { stdout } = await runExpo(['config', '--type', 'introspect', '--json'], directory);
     infoPlist = JSON.parse(stdout).ios.infoPlist;
@@ -82,7 +82,7 @@ describe('iOS', () => {
 
 describe('Android', () => {
   const mainDirectory = path.join(directory, 'android/app/src/main');
-  let manifest;
+  let manifest: AndroidConfig.Manifest.AndroidManifest;
   beforeAll(async () => {
     manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(path.join(mainDirectory, 'AndroidManifest.xml'));
   });
