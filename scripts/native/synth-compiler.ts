@@ -5,8 +5,8 @@ import { promisify } from 'node:util';
 
 export const C_HOST_DIRECTORY = 'modules/audio-engine/c';
 
-/** Size of the linear memory in 64 KiB pages. It must equal `WASM_RT_PAGE_COUNT` in wasm-rt.h. */
-const MEMORY_PAGE_COUNT = 128;
+/** Size of the linear memory in 64 KiB pages. It must equal `WASM_RT_PAGE_COUNT` in wasm_rt_memory.h. */
+const MEMORY_PAGE_COUNT = 64;
 
 const COMMON_FLAGS = [
   '-O3',
