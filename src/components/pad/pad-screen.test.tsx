@@ -90,9 +90,9 @@ describe('the header and the transport bar', () => {
   test('a preset is marked once it is edited', async () => {
     const pad = await renderPad([RAIN]);
     await act(() => pad.stores.mix.getState().markSaved({ presetId: 'cabin', name: 'Cabin' }));
-    expect(screen.queryByText('Edited')).toBeNull();
+    expect(screen.queryByRole('img', { name: 'Edited' })).toBeNull();
     await adjustControl('Rain', 'increment');
-    expect(screen.getByText('Edited')).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: 'Edited' })).toBeOnTheScreen();
   });
 
   test('Undo reverts the last change', async () => {

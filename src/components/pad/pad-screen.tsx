@@ -14,7 +14,7 @@ const SIDE_BY_SIDE_FLEX = 1.55;
 /** The size of the Pad relative to the panels below it. */
 const STACKED_FLEX = 2.6;
 /** In a shorter window, panels below the Pad would leave it no room to drag. */
-const STACKED_MIN_HEIGHT = 720;
+const STACKED_MIN_HEIGHT = 780;
 
 /** The Pad, which a tablet shows together with the visualizer and the keys. */
 export function PadScreen(): ReactNode {
@@ -37,11 +37,11 @@ export function PadScreen(): ReactNode {
         <PadPane />
       </View>
       {hasPanels && (
-        <View className={clsx('min-h-52 flex-1 gap-4', !isSideBySide && 'flex-row')}>
+        <View className={clsx('min-h-60 flex-1 gap-4', !isSideBySide && 'flex-row')}>
           <View style={{ flex: isSideBySide ? SIDE_BY_SIDE_FLEX : 1 }}>
             <VisualizerPanel />
           </View>
-          <View className="min-h-52 flex-1">
+          <View className="min-h-60 flex-1">
             <KeysPanel />
           </View>
         </View>
