@@ -76,6 +76,10 @@ describe.each(STARTER_PRESETS)('$id', ({ category, mix }) => {
       expect(measurements.maxMomentaryLufs - measurements.loudnessLufs).toBeLessThan(6);
     });
 
+    test('has no drop or crackle that peaks 21 dB above its loudness', () => {
+      expect(measurements.peakDb - measurements.loudnessLufs).toBeLessThan(21);
+    });
+
     test('never rises by 5 LU within 400 ms', () => {
       expect(measurements.maxRiseLu).toBeLessThan(5);
     });

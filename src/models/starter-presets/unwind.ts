@@ -6,12 +6,12 @@ export const UNWIND_MIXES = {
   firstLight: composeMix({
     nodes: [
       {
-        pad: { color: PINK_COLOR, tilt: 0.25, level: 0.54, width: 0.9 },
+        pad: { color: PINK_COLOR, tilt: 0.25, level: 0.55, width: 0.9 },
         environment: { kind: 'birds', amount: 0.65, position: 0.4, restlessness: 0.45 },
         azimuthDeg: 20,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: -0.45, level: 0.44, width: 0.8 },
+        pad: { color: BLUE_COLOR, tilt: -0.45, level: 0.45, width: 0.8 },
         environment: { kind: 'wind', amount: 0.25, position: 0.2, restlessness: 0.3 },
         azimuthDeg: 310,
       },
@@ -23,16 +23,16 @@ export const UNWIND_MIXES = {
   campfire: composeMix({
     nodes: [
       {
-        pad: { color: BROWN_COLOR, tilt: -0.3, level: 0.58, width: 1 },
+        pad: { color: BROWN_COLOR, tilt: -0.3, level: 0.56, width: 1 },
         environment: { kind: 'fire', amount: 0.7, position: 0.3, restlessness: 0.3 },
       },
       {
-        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.5, width: 0.6 },
+        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.48, width: 0.6 },
         environment: { kind: 'crickets', amount: 0.5, position: 0.55, restlessness: 0.4 },
         azimuthDeg: 145,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: -0.7, level: 0.3, width: 0.6 },
+        pad: { color: BLUE_COLOR, tilt: -0.75, level: 0.34, width: 0.6 },
         environment: { kind: 'water', amount: 0.6, position: 0.35, restlessness: 0.3 },
         azimuthDeg: 285,
       },
@@ -43,7 +43,7 @@ export const UNWIND_MIXES = {
   templeGarden: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: 0.55, level: 0.57, width: 0.85 },
+        pad: { color: BLUE_COLOR, tilt: 0.55, level: 0.56, width: 0.85 },
         environment: { kind: 'water', amount: 0.05, position: 0.15, restlessness: 0.3 },
         azimuthDeg: 340,
       },
@@ -61,12 +61,12 @@ export const UNWIND_MIXES = {
   openSea: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: -0.15, level: 0.6, width: 1 },
+        pad: { color: BLUE_COLOR, tilt: -0.15, level: 0.56, width: 1 },
         environment: { kind: 'ocean', amount: 0.7, position: 0.2, restlessness: 0.5 },
         azimuthDeg: 350,
       },
       {
-        pad: { color: WHITE_COLOR, tilt: 0.55, level: 0.41, width: 0.7 },
+        pad: { color: WHITE_COLOR, tilt: 0.55, level: 0.39, width: 0.7 },
         environment: { kind: 'wind', amount: 0.45, position: 0.3, restlessness: 0.45 },
         motion: { kind: 'drift', periodSec: 50 },
         azimuthDeg: 60,
