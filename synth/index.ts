@@ -25,7 +25,7 @@ function getAnalyzer(): SpectrumAnalyzer {
   return instance;
 }
 
-/** Allocates the synthesizer. Memory is never freed, so call it once per module instance. */
+/** Allocates the synthesizer, for a `sampleRate` of at most 48 kHz. Memory is never freed, so call it only once. */
 export function initializeSynth(sampleRate: number, seed: i32): void {
   synthesizer = new Synthesizer(sampleRate, seed, bus, status);
 }

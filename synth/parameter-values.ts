@@ -10,7 +10,7 @@ export function decodeFlag(value: number): boolean {
   return value >= 0.5;
 }
 
-/** NaN yields 0, because it would differ from itself and repeat its command. */
+/** A value that is not finite yields 0. NaN would differ from itself and so repeat its command. */
 export function decodeSerial(value: number): number {
-  return isNaN(value) ? 0 : value;
+  return isFinite(value) ? value : 0;
 }

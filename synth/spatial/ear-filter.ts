@@ -59,9 +59,9 @@ export class EarFilter {
     for (let index: i32 = startIndex; index < endIndex; index++) {
       const input: number = source[sourceOffset + index];
       const outputA: number = b2A * input2 - a2A * outputA2 + b1A * input1 + b0A * input - a1A * outputA1;
-      const outputB: number = b2B * outputA2 - a2B * outputB2 + a1B * outputA1 - a1B * outputB1 + b0B * outputA;
-      const outputC: number = b2C * outputB2 - a2C * outputC2 + a1C * outputB1 - a1C * outputC1 + b0C * outputB;
-      const outputD: number = b2D * outputC2 - a2D * outputD2 + a1D * outputC1 - a1D * outputD1 + b0D * outputC;
+      const outputB: number = b2B * outputA2 - a2B * outputB2 + a1B * (outputA1 - outputB1) + b0B * outputA;
+      const outputC: number = b2C * outputB2 - a2C * outputC2 + a1C * (outputB1 - outputC1) + b0C * outputB;
+      const outputD: number = b2D * outputC2 - a2D * outputD2 + a1D * (outputC1 - outputD1) + b0D * outputC;
       destination[index] += gain * outputD;
       gain += gainStep;
       input2 = input1;
