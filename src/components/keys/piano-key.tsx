@@ -51,7 +51,7 @@ export function PianoKey({ layout, isSelected, activity, onPress }: PianoKeyProp
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.4}
-          style={{ color: keyColors.label }}
+          style={{ color: keyColors.label, writingDirection: 'auto' }}
         >
           {noteName}
         </AppText>

@@ -46,6 +46,7 @@ export function WheelNote({ pitchClass, isSelected, activity, onPress }: WheelNo
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
+        style={{ writingDirection: 'auto' }}
       >
         {noteName}
       </AppText>
