@@ -59,7 +59,7 @@ export function startScene(scene: Scene, options: SceneOptions = {}): CompiledSy
   return synth;
 }
 
-/** Renders `seconds`, rounded up to whole blocks. `prepareBlock` runs before each block, with the time since the call. */
+/** Renders `seconds`, rounded up to whole blocks. `prepareBlock` runs before each block, with the elapsed time. */
 export function renderSeconds(
   synth: SynthInstance,
   seconds: number,

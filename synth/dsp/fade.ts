@@ -1,7 +1,7 @@
 import { BLOCK_FRAME_COUNT } from '../constants';
 import { clampNumber } from './math';
 
-/** A position that moves at constant speed, toward 1 while `isOn` and toward 0 otherwise. It can reverse at any time. */
+/** A position that moves at constant speed, toward 1 while `isOn` and toward 0 otherwise. */
 export class Fade {
   private readonly blockSeconds: number;
   isOn: boolean = false;

@@ -24,7 +24,7 @@ export class NoiseChannel {
     this.random = random;
   }
 
-  /** Overwrites `samples`. `amplitude` may step between blocks, because it scales the noise while that is still white. */
+  /** Overwrites `samples`. `amplitude` may step between blocks, because it scales the unfiltered noise. */
   renderBlock(band: BandDesign, slope: SlopeDesign, amplitude: number, samples: Float64Array): void {
     this.random.fillNoise(samples, amplitude * band.upperSection.b0 * band.lowerSection.b0);
     const upperA1: number = band.upperSection.a1;

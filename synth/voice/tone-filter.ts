@@ -16,8 +16,8 @@ const OUTER_BAND_SHARE: number = 0.25;
 
 /**
  * Applies a node's tilt and width to an environment. Two one-pole low-pass stages L in series split it into bands that
- * sum to the input: low L², middle 2L(1 - L) and high (1 - L)². At tilt 0 and from the default width up, the bands have
- * equal gains and the split is skipped.
+ * sum to the input: low L², middle 2L(1 - L) and high (1 - L)². At tilt 0 and from the default width up, the bands
+ * have equal gains and the split is skipped.
  */
 export class ToneFilter {
   private readonly centerHz: number;
@@ -31,7 +31,7 @@ export class ToneFilter {
   private sideFirstStage: number = 0;
   private sideSecondStage: number = 0;
 
-  /** `centerHz` divides the environment's loudness in half. */
+  /** `centerHz` is near the middle of the environment's spectrum. */
   constructor(centerHz: number, sampleRate: number) {
     this.centerHz = centerHz;
     this.sampleRate = sampleRate;

@@ -73,7 +73,7 @@ export class DelayBank {
     return this.getLineOffset(line) + (position < 0 ? position + this.capacity : position);
   }
 
-  /** Returns the offset of the crossfaded block. The fade is linear, so that it never adds energy to a feedback loop. */
+  /** Returns the offset of the crossfaded block. A linear fade never adds energy to a feedback loop. */
   private crossfadeLine(line: i32): i32 {
     const samples: Float64Array = this.samples;
     const oldOffset: i32 = this.getTapOffset(line, this.previousScale);

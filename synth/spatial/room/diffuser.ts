@@ -2,7 +2,7 @@ import { BLOCK_FRAME_COUNT } from '../../constants';
 import { interpolateLinear } from '../../dsp/math';
 import { DelayBank } from './delay-bank';
 
-/** The delays in the largest room. They follow the square root of the room's scale, which keeps them above one block. */
+/** The delays in the largest room. They follow the square root of the scale, which keeps them above one block. */
 const DELAYS_SECONDS: number[] = [0.00607, 0.00797, 0.01031, 0.01373];
 // A small room needs less diffusion, and a high gain would ring for almost as long as its tail.
 const MIN_ALLPASS_GAIN: number = 0.32;
