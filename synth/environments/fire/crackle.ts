@@ -8,33 +8,35 @@ import { drawDistanceGain, drawPan } from '../shared/source-field';
 
 /** A fiber that snaps. */
 const SNAP: Material = {
-  gain: 1.1,
-  minHz: 2900,
-  maxHz: 9700,
-  qualityFactor: 0.76,
-  burstSeconds: 0.00044,
+  gain: 1.4,
+  minHz: 2000,
+  maxHz: 9000,
+  qualityFactor: 0.72,
+  burstSeconds: 0.0006,
   tailSeconds: 0.0033,
-  tailGain: 0.1,
+  tailGain: 0.09,
 };
 /** A pocket of steam that bursts and resonates in the log. Its tail is the reflection from the hearth. */
 const POP: Material = {
-  gain: 1.1,
-  minHz: 670,
+  gain: 1.4,
+  minHz: 770,
   maxHz: 2200,
-  qualityFactor: 0.86,
-  burstSeconds: 0.00059,
-  tailSeconds: 0.017,
-  tailGain: 0.07,
+  qualityFactor: 0.8,
+  burstSeconds: 0.00055,
+  tailSeconds: 0.02,
+  tailGain: 0.054,
 };
 const VOICE_COUNT: i32 = 12;
-const SNAP_RATE_HZ: number = 53;
+/** Holds the crest factor near 22 dB. Real fires often exceed 30 dB, which startles a sleeper. */
+const MAX_PEAK: number = 1.15;
+const SNAP_RATE_HZ: number = 55;
 /** The amplitude ratio of a snap at the surface to one deep in the log. */
-const SNAP_DEPTH_RATIO: number = 12;
-const CLUSTERING: Clustering = { decaySeconds: 0.061, calmSize: 1.5, restlessSize: 7 };
+const SNAP_DEPTH_RATIO: number = 15;
+const CLUSTERING: Clustering = { decaySeconds: 0.052, calmSize: 1.5, restlessSize: 7 };
 /** The weight of the cluster's pitch in the pitch of each of its snaps. */
 const CLUSTER_PITCH_WEIGHT: number = 0.4;
 /** The mean number of snaps for each pop. */
-const SNAPS_PER_POP: number = 17;
+const SNAPS_PER_POP: number = 23;
 const MIN_POP_GAIN: number = 0.35;
 
 /** Wood that fractures as it dries. One fracture, often begun by a pop, sets off a cluster of snaps near it. */
@@ -47,7 +49,7 @@ export class Crackle {
 
   constructor(sampleRate: number, random: Random) {
     this.random = random;
-    this.impacts = new ImpactPool(sampleRate, VOICE_COUNT, random.createStream());
+    this.impacts = new ImpactPool(sampleRate, VOICE_COUNT, MAX_PEAK, random.createStream());
     this.arrivals = new ClusterProcess(sampleRate, CLUSTERING, random.createStream());
   }
 

@@ -8,7 +8,7 @@ import { Roar } from './roar';
 import { Sizzle } from './sizzle';
 
 const RESPONSE: IntensityResponse = {
-  gainDb: 0,
+  gainDb: 1.9,
   amountRangeDb: 6,
   positionRangeDb: -3,
   densityLogRange: 1.3,

@@ -5,16 +5,16 @@ import { Intensity } from '../shared/intensity';
 import { MidSideBus } from '../shared/mid-side-bus';
 import { ModulatedBand } from '../shared/modulated-band';
 
-const CENTER_HZ: number = 1800;
+const CENTER_HZ: number = 1600;
 const CENTER_RATE_HZ: number = 0.3;
 const CENTER_DEPTH: number = 0.3;
-const QUALITY_FACTOR: number = 0.21;
+const QUALITY_FACTOR: number = 0.22;
 const SHELF_HZ: number = 1200;
-const AMPLITUDE: number = 0.0075;
+const AMPLITUDE: number = 0.0078;
 const PRESSURE_RATE_HZ: number = 0.7;
-const PRESSURE_DEPTH: number = 0.29;
-const SPUTTER_RATE_HZ: number = 16;
-const SPUTTER_DEPTH: number = 0.44;
+const PRESSURE_DEPTH: number = 0.3;
+const SPUTTER_RATE_HZ: number = 19;
+const SPUTTER_DEPTH: number = 0.35;
 
 /** Steam and gas that escape from the wood, at a pressure that rises and falls. */
 export class Hiss {

@@ -6,13 +6,13 @@ import { Intensity } from '../shared/intensity';
 import { MidSideBus } from '../shared/mid-side-bus';
 import { ModulatedBand } from '../shared/modulated-band';
 
-const CENTER_HZ: number = 68;
-const QUALITY_FACTOR: number = 1.2;
-const CUTOFF_HZ: number = 210;
-const AMPLITUDE: number = 0.085;
+const CENTER_HZ: number = 72;
+const QUALITY_FACTOR: number = 1.1;
+const CUTOFF_HZ: number = 300;
+const AMPLITUDE: number = 0.074;
 const FLICKER_RATE_HZ: number = 16;
-const MIN_FLICKER_DEPTH: number = 0.25;
-const MAX_FLICKER_DEPTH: number = 0.68;
+const MIN_FLICKER_DEPTH: number = 0.3;
+const MAX_FLICKER_DEPTH: number = 0.75;
 const FLARE_RATE_HZ: number = 2.5;
 /** The peak change of the natural logarithm of the cutoff. */
 const FLARE_LOG_DEPTH: number = 0.5;

@@ -5,9 +5,9 @@ import { Intensity } from '../shared/intensity';
 import { MidSideBus } from '../shared/mid-side-bus';
 import { TickTexture, TickTrain } from '../shared/tick-train';
 
-const TEXTURE: TickTexture = { minHz: 2500, maxHz: 11000, distanceRatio: 16 };
-const RATE_HZ: number = 110;
-const AMPLITUDE: number = 0.15;
+const TEXTURE: TickTexture = { minHz: 1800, maxHz: 11000, distanceRatio: 17 };
+const RATE_HZ: number = 120;
+const AMPLITUDE: number = 0.12;
 const BOIL_RATE_HZ: number = 3;
 /** The peak change of the natural logarithm of the tick rate. */
 const BOIL_LOG_DEPTH: number = 1.2;

@@ -7,15 +7,15 @@ import { ModulatedBand } from '../shared/modulated-band';
 import { StereoPower } from './surf-levels';
 
 // Larger waves trap larger bubbles.
-const SMALL_WAVE_CENTER_HZ: number = 690;
-const LARGE_WAVE_CENTER_HZ: number = 390;
-const QUALITY_FACTOR: number = 0.8;
-const CENTER_RATE_HZ: number = 3.7;
+const SMALL_WAVE_CENTER_HZ: number = 730;
+const LARGE_WAVE_CENTER_HZ: number = 410;
+const QUALITY_FACTOR: number = 0.59;
+const CENTER_RATE_HZ: number = 3.1;
 const CENTER_DEPTH: number = 0.12;
 const SHELF_HZ: number = 1200;
-const AMPLITUDE: number = 0.098;
-const MODULATION_RATE_HZ: number = 9.3;
-const MODULATION_DEPTH: number = 0.31;
+const AMPLITUDE: number = 0.1;
+const MODULATION_RATE_HZ: number = 12;
+const MODULATION_DEPTH: number = 0.24;
 
 /** The roar of a collapsing crest. */
 export class Breaker {

@@ -7,16 +7,16 @@ import { TickTexture, TickTrain } from '../shared/tick-train';
 import { SurfLevels } from './surf-levels';
 
 // Large bubbles surface first, so the hiss rises in pitch as the break subsides.
-const FRESH_CENTER_HZ: number = 1200;
-const AGED_CENTER_HZ: number = 4400;
-const QUALITY_FACTOR: number = 0.37;
+const FRESH_CENTER_HZ: number = 1100;
+const AGED_CENTER_HZ: number = 4200;
+const QUALITY_FACTOR: number = 0.46;
 const SHELF_HZ: number = 1200;
-const HISS_AMPLITUDE: number = 0.042;
-const MODULATION_RATE_HZ: number = 5.5;
-const MODULATION_DEPTH: number = 0.28;
-const FIZZ_TEXTURE: TickTexture = { minHz: 2500, maxHz: 11000, distanceRatio: 4.5 };
-const FIZZ_RATE_HZ: number = 1100;
-const FIZZ_AMPLITUDE: number = 0.09;
+const HISS_AMPLITUDE: number = 0.032;
+const MODULATION_RATE_HZ: number = 5.4;
+const MODULATION_DEPTH: number = 0.3;
+const FIZZ_TEXTURE: TickTexture = { minHz: 2500, maxHz: 11000, distanceRatio: 4.3 };
+const FIZZ_RATE_HZ: number = 920;
+const FIZZ_AMPLITUDE: number = 0.08;
 
 /** White water that runs up the beach: a hiss, and the fizz of its nearest bubbles as they burst. */
 export class Foam {

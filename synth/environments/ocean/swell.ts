@@ -4,11 +4,11 @@ import { ModulatedBand } from '../shared/modulated-band';
 import { StereoPower } from './surf-levels';
 
 const CENTER_HZ: number = 250;
-const QUALITY_FACTOR: number = 0.77;
+const QUALITY_FACTOR: number = 0.89;
 const CUTOFF_HZ: number = 600;
-const AMPLITUDE: number = 0.069;
-const MODULATION_RATE_HZ: number = 16;
-const MODULATION_DEPTH: number = 0.45;
+const AMPLITUDE: number = 0.079;
+const MODULATION_RATE_HZ: number = 11;
+const MODULATION_DEPTH: number = 0.57;
 
 /** The low rumble of a wave as it steepens and falls: large clouds of bubbles that oscillate as a whole. */
 export class Swell {

@@ -1,5 +1,5 @@
 import { BLOCK_FRAME_COUNT } from '../../constants';
-import { convertDbToGain, interpolateLinear } from '../../dsp/math';
+import { convertDbToGain, interpolateExponential, interpolateLinear } from '../../dsp/math';
 import { Random } from '../../dsp/random';
 import { SmoothRandom } from '../../dsp/smooth-random';
 import { EnvironmentControls } from '../environment';
@@ -9,7 +9,7 @@ import { Wave } from './wave';
 
 /** At the shortest interval, the oldest of this many waves has ended when the next one starts. */
 const WAVE_COUNT: i32 = 6;
-const GAIN_DB: number = 0;
+const GAIN_DB: number = 0.2;
 const AMOUNT_RANGE_DB: number = 8;
 const POSITION_RANGE_DB: number = -3;
 const LONGEST_PERIOD_SECONDS: number = 8.5;
@@ -26,11 +26,11 @@ const FIRST_WAVE_AGE_SECONDS: number = 2;
 const TIDE_RATE_HZ: number = 0.006;
 const TIDE_DEPTH_DB: number = 1;
 // The surf farther along the shore fills the pauses between waves.
-const CALM_DISTANT_LEVEL: number = 0.34;
-const RESTLESS_DISTANT_LEVEL: number = 0.13;
+const CALM_DISTANT_LEVEL: number = 0.48;
+const RESTLESS_DISTANT_LEVEL: number = 0.11;
 const FAR_DISTANT_GAIN: number = 1.6;
-const DISTANT_SWELL_GAIN: number = 1.6;
-const DISTANT_FOAM_GAIN: number = 0.57;
+const DISTANT_SWELL_GAIN: number = 1.4;
+const DISTANT_FOAM_GAIN: number = 0.8;
 const DISTANT_RATE_HZ: number = 0.6;
 const DISTANT_DEPTH: number = 0.3;
 
@@ -85,7 +85,7 @@ export class WaveTrain {
   private resetLevels(controls: EnvironmentControls, gain: number): void {
     const level: number =
       gain *
-      interpolateLinear(CALM_DISTANT_LEVEL, RESTLESS_DISTANT_LEVEL, controls.restlessness) *
+      interpolateExponential(CALM_DISTANT_LEVEL, RESTLESS_DISTANT_LEVEL, controls.restlessness) *
       interpolateLinear(1, FAR_DISTANT_GAIN, controls.position * controls.position) *
       (1 + DISTANT_DEPTH * this.distantSurf.nextValue());
     this.levels.swell.resetPower(level * DISTANT_SWELL_GAIN);

@@ -8,9 +8,9 @@ class Stage {
   releaseSeconds: number = 0;
 }
 
-const SWELL: Stage = { startSeconds: 0, attackSeconds: 3, releaseSeconds: 6 };
-const BREAK: Stage = { startSeconds: 1.8, attackSeconds: 0.96, releaseSeconds: 5.9 };
-const FOAM: Stage = { startSeconds: 2, attackSeconds: 1.4, releaseSeconds: 6 };
+const SWELL: Stage = { startSeconds: 0, attackSeconds: 2.8, releaseSeconds: 6 };
+const BREAK: Stage = { startSeconds: 1.8, attackSeconds: 1.1, releaseSeconds: 7.2 };
+const FOAM: Stage = { startSeconds: 2, attackSeconds: 1.8, releaseSeconds: 7 };
 const BACKWASH: Stage = { startSeconds: 5, attackSeconds: 2.5, releaseSeconds: 6 };
 const LIFETIME_SECONDS: number = 14;
 const MIN_SPEED: number = 0.85;
@@ -69,13 +69,14 @@ export class Wave {
     this.ageSeconds += elapsedSeconds * this.speed;
     const ageSeconds: number = this.ageSeconds;
     const level: number = gain * this.height;
-    // The wave peels along the beach, so its later stages cross to the other side.
-    const movingPan: number = this.pan * (1 - (2 * ageSeconds) / LIFETIME_SECONDS);
-    const sectionLevel: number = this.sectionGain * getStageLevel(BREAK, ageSeconds - this.sectionDelaySeconds);
-    levels.swell.addSource(level * getStageLevel(SWELL, ageSeconds), movingPan);
-    levels.breaking.addSource(level * getStageLevel(BREAK, ageSeconds), this.pan);
-    levels.breaking.addSource(level * sectionLevel, -this.pan);
-    levels.foam.addSource(level * this.foamGain * getStageLevel(FOAM, ageSeconds), movingPan);
-    levels.backwash.addSource(level * this.backwashGain * getStageLevel(BACKWASH, ageSeconds), movingPan);
+    levels.swell.addSource(level * getStageLevel(SWELL, ageSeconds), this.pan);
+    this.addSection(ageSeconds, level, this.pan, levels);
+    this.addSection(ageSeconds - this.sectionDelaySeconds, level * this.sectionGain, -this.pan, levels);
+    levels.backwash.addSource(level * this.backwashGain * getStageLevel(BACKWASH, ageSeconds), -this.pan);
+  }
+
+  private addSection(ageSeconds: number, level: number, pan: number, levels: SurfLevels): void {
+    levels.breaking.addSource(level * getStageLevel(BREAK, ageSeconds), pan);
+    levels.foam.addSource(level * this.foamGain * getStageLevel(FOAM, ageSeconds), pan);
   }
 }

@@ -15,11 +15,11 @@ const MIN_DISTANCE_GAIN: number = 0.4;
 const MIN_SIZE_GAIN: number = 0.5;
 /** The chance after each drop that the water finds another edge, so that no rhythm lasts. */
 const RELOCATION_PROBABILITY: number = 0.1;
-const IMPACT_AMPLITUDE: number = 0.66;
+const IMPACT_AMPLITUDE: number = 0.71;
 const PUDDLE_PROBABILITY: number = 0.6;
 /** The chance that a drop into a puddle traps a bubble. */
 const BUBBLE_PROBABILITY: number = 0.35;
-const BUBBLE_AMPLITUDE: number = 0.11;
+const BUBBLE_AMPLITUDE: number = 0.12;
 const BUBBLE_MIN_HZ: number = 1300;
 const BUBBLE_MAX_HZ: number = 3400;
 const BUBBLE_PITCH_RISE: number = 0.07;

@@ -4,9 +4,9 @@ import { Intensity } from '../shared/intensity';
 import { MidSideBus } from '../shared/mid-side-bus';
 import { TickTexture, TickTrain } from '../shared/tick-train';
 
-const TEXTURE: TickTexture = { minHz: 1200, maxHz: 9300, distanceRatio: 7.4 };
+const TEXTURE: TickTexture = { minHz: 1100, maxHz: 9800, distanceRatio: 6.3 };
 const RATE_HZ: number = 1000;
-const AMPLITUDE: number = 0.21;
+const AMPLITUDE: number = 0.25;
 
 /** The dense ticking of small drops in the middle distance. */
 export class Patter {

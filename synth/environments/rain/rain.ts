@@ -11,14 +11,15 @@ import { Patter } from './patter';
 import { Wash } from './wash';
 
 const RESPONSE: IntensityResponse = {
-  gainDb: 0,
+  gainDb: 1.1,
   amountRangeDb: 2,
-  positionRangeDb: -1,
+  positionRangeDb: -2,
   densityLogRange: 1,
   gustDepth: 0.5,
 };
 const DRIP_COUNT: i32 = 4;
 const IMPACT_VOICE_COUNT: i32 = 16;
+const MAX_IMPACT_PEAK: number = 0.6;
 
 /** Rain in a garden, in layers by distance: wash, patter, near drops and drips. */
 export class Rain implements Environment {
@@ -33,7 +34,7 @@ export class Rain implements Environment {
 
   constructor(sampleRate: number, random: Random) {
     const bus: FullRateBus = new FullRateBus(sampleRate);
-    const impacts: ImpactPool = new ImpactPool(sampleRate, IMPACT_VOICE_COUNT, random.createStream());
+    const impacts: ImpactPool = new ImpactPool(sampleRate, IMPACT_VOICE_COUNT, MAX_IMPACT_PEAK, random.createStream());
     this.bus = bus;
     this.impacts = impacts;
     this.bubbles = new BubblePool(sampleRate, BLOCK_FRAME_COUNT, DRIP_COUNT, random.createStream());

@@ -2,12 +2,12 @@ import { Material } from '../shared/impact-pool';
 
 export const LEAF: Material = {
   gain: 1,
-  minHz: 980,
-  maxHz: 3300,
-  qualityFactor: 2.4,
-  burstSeconds: 0.00046,
-  tailSeconds: 0.0035,
-  tailGain: 0.093,
+  minHz: 960,
+  maxHz: 3500,
+  qualityFactor: 2.8,
+  burstSeconds: 0.00034,
+  tailSeconds: 0.003,
+  tailGain: 0.11,
 };
 
 /** Wet stone gives a sharp click, then a spray of secondary droplets. */
@@ -16,16 +16,16 @@ export const STONE: Material = {
   minHz: 2500,
   maxHz: 8000,
   qualityFactor: 1.1,
-  burstSeconds: 0.00036,
-  tailSeconds: 0.0074,
-  tailGain: 0.11,
+  burstSeconds: 0.00044,
+  tailSeconds: 0.0037,
+  tailGain: 0.15,
 };
 
 export const WOOD: Material = {
-  gain: 1.1,
+  gain: 0.82,
   minHz: 220,
   maxHz: 900,
-  qualityFactor: 1.5,
+  qualityFactor: 1.9,
   burstSeconds: 0.0005,
   tailSeconds: 0.004,
   tailGain: 0.1,

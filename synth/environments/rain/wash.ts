@@ -7,13 +7,13 @@ import { MidSideBus } from '../shared/mid-side-bus';
 import { ModulatedBand } from '../shared/modulated-band';
 
 // One very wide band, with a step down from the body of the rain to its hiss.
-const CENTER_HZ: number = 550;
-const QUALITY_FACTOR: number = 0.12;
-const SHELF_HZ: number = 550;
+const CENTER_HZ: number = 660;
+const QUALITY_FACTOR: number = 0.088;
+const SHELF_HZ: number = 740;
 const SHELF_GAIN: number = 0.25;
-const AMPLITUDE: number = 0.1;
+const AMPLITUDE: number = 0.095;
 const MODULATION_RATE_HZ: number = 7;
-const MODULATION_DEPTH: number = 0.12;
+const MODULATION_DEPTH: number = 0.15;
 const SWAY_RATE_HZ: number = 0.25;
 const MIN_SWAY_DEPTH: number = 0.03;
 const MAX_SWAY_DEPTH: number = 0.2;

@@ -7,7 +7,7 @@ const LARGE_VOICE_COUNT: i32 = 28;
 const SMALL_VOICE_COUNT: i32 = 10;
 /** A bubble that starts below this fraction of the bus's rate stays in the upsampler's passband as it rises. */
 const MAX_BUS_FREQUENCY_RATIO: number = 0.25;
-const MAX_PITCH_RISE: number = 0.094;
+const MAX_PITCH_RISE: number = 0.084;
 
 /** Bubbles of all sizes at random depths. Large ones ring for long, so they render on a bus at a low rate. */
 export class BubbleField {

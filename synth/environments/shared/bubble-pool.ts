@@ -3,7 +3,9 @@ import { Random } from '../../dsp/random';
 import { getAbsorptionGain } from './source-field';
 import { getAudibleTimeConstantCount, Transient, TransientPool } from './transient-pool';
 
-const RADIATION_DAMPING: number = 0.063;
+// A bubble's amplitude decays by `CLOUD_DAMPING + THERMAL_DAMPING * sqrt(frequencyHz)` nepers per cycle. The first
+// term is fitted to streams, where a bubble also loses energy to its neighbors and to turbulence.
+const CLOUD_DAMPING: number = 0.13;
 const THERMAL_DAMPING: number = 0.0014;
 
 /** A decaying sinusoid from a two-pole recursion whose first coefficient moves linearly. */
@@ -50,7 +52,7 @@ export class BubblePool extends TransientPool<Bubble> {
   /** `pitchRise` is the relative rise of `frequencyHz` per time constant. A full pool ignores the bubble. */
   startBubble(frequencyHz: number, pitchRise: number, amplitude: number, pan: number): void {
     const decayPerFrame: number =
-      (frequencyHz * (RADIATION_DAMPING + THERMAL_DAMPING * Math.sqrt(frequencyHz))) / this.sampleRate;
+      (frequencyHz * (CLOUD_DAMPING + THERMAL_DAMPING * Math.sqrt(frequencyHz))) / this.sampleRate;
     const level: number = amplitude * getAbsorptionGain(frequencyHz, this.position);
     const timeConstantCount: number = getAudibleTimeConstantCount(level);
     const frameCount: number = timeConstantCount / decayPerFrame;

@@ -1,5 +1,5 @@
 import { BLOCK_FRAME_COUNT } from '../../constants';
-import { flushDenormal, getPrewarpedFrequency, interpolateExponential } from '../../dsp/math';
+import { clampNumber, flushDenormal, getPrewarpedFrequency, interpolateExponential } from '../../dsp/math';
 import { Random } from '../../dsp/random';
 import { getAbsorptionGain } from './source-field';
 import { getAudibleTimeConstantCount, Transient, TransientPool } from './transient-pool';
@@ -25,6 +25,7 @@ export class Material {
 /** Noise under two exponential envelopes, through a band-pass filter. */
 class Impact extends Transient {
   pan: number = 0;
+  maxAmplitude: number = 0;
   noiseBits: i32 = 1;
   burstLevel: number = 0;
   burstDecay: number = 0;
@@ -37,6 +38,7 @@ class Impact extends Transient {
 
   addFrames(mid: Float64Array, side: Float64Array, startIndex: i32, endIndex: i32): void {
     const pan: number = this.pan;
+    const maxAmplitude: number = this.maxAmplitude;
     const burstDecay: number = this.burstDecay;
     const tailDecay: number = this.tailDecay;
     const feedback1: number = this.feedback1;
@@ -51,7 +53,7 @@ class Impact extends Transient {
       noiseBits ^= noiseBits >>> 17;
       noiseBits ^= noiseBits << 5;
       const state0: number = (burstLevel + tailLevel) * (noiseBits as number) + feedback2 * state2 + feedback1 * state1;
-      const sample: number = state0 - state2;
+      const sample: number = clampNumber(state0 - state2, -maxAmplitude, maxAmplitude);
       state2 = state1;
       state1 = state0;
       burstLevel *= burstDecay;
@@ -70,10 +72,13 @@ class Impact extends Transient {
 /** Clicks, taps and snaps at the output rate. Fresh noise excites each, so no two have the same spectrum. */
 export class ImpactPool extends TransientPool<Impact> {
   private readonly sampleRate: number;
+  private readonly maxPeak: number;
 
-  constructor(sampleRate: number, voiceCount: i32, random: Random) {
+  /** `maxPeak` limits each impact in either ear. An impact is a burst of noise, which masks its own clipping. */
+  constructor(sampleRate: number, voiceCount: i32, maxPeak: number, random: Random) {
     super(BLOCK_FRAME_COUNT, random);
     this.sampleRate = sampleRate;
+    this.maxPeak = maxPeak;
     for (let index: i32 = 0; index < voiceCount; index++) this.addVoice(new Impact());
   }
 
@@ -93,6 +98,7 @@ export class ImpactPool extends TransientPool<Impact> {
     const bandwidth: number = (normalization * tangent) / material.qualityFactor;
     const impact: Impact = this.activateVoice(durationSeconds * this.sampleRate);
     impact.pan = pan;
+    impact.maxAmplitude = (this.gain * this.maxPeak) / (1 + Math.abs(pan));
     impact.noiseBits = this.random.nextInteger() | 1;
     // The square root makes the impact's energy independent of its bandwidth.
     impact.burstLevel = this.gain * level * Math.sqrt(bandwidth) * INTEGER_TO_BIPOLAR;

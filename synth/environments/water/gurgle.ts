@@ -7,14 +7,14 @@ import { Intensity } from '../shared/intensity';
 import { drawDistanceGain, drawPan } from '../shared/source-field';
 import { getFrequencyFactor } from './bubble-size';
 
-const LOWEST_HZ: number = 440;
-const HIGHEST_HZ: number = 1700;
-const LOWEST_BUBBLE_RATE_HZ: number = 19;
-const HIGHEST_BUBBLE_RATE_HZ: number = 46;
-const LOWEST_AMPLITUDE: number = 0.12;
-const HIGHEST_AMPLITUDE: number = 0.14;
-const DISTANCE_RATIO: number = 7.2;
-const CLUSTERING: Clustering = { decaySeconds: 0.03, calmSize: 2, restlessSize: 8 };
+const LOWEST_HZ: number = 430;
+const HIGHEST_HZ: number = 1800;
+const LOWEST_BUBBLE_RATE_HZ: number = 16;
+const HIGHEST_BUBBLE_RATE_HZ: number = 49;
+const LOWEST_AMPLITUDE: number = 0.15;
+const HIGHEST_AMPLITUDE: number = 0.24;
+const DISTANCE_RATIO: number = 6;
+const CLUSTERING: Clustering = { decaySeconds: 0.034, calmSize: 2, restlessSize: 8 };
 // Standard deviations of the natural logarithm of frequency, between clusters and within one.
 const CLUSTER_LOG_DEVIATION: number = 0.22;
 const BUBBLE_LOG_DEVIATION: number = 0.25;

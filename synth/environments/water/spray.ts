@@ -8,9 +8,15 @@ import { MidSideBus } from '../shared/mid-side-bus';
 import { TickTexture, TickTrain } from '../shared/tick-train';
 
 const DROPLET_TEXTURE: TickTexture = { minHz: 3000, maxHz: 10000, distanceRatio: 10 };
-const DROPLET_RATE_HZ: number = 150;
-const DROPLET_AMPLITUDE: number = 0.25;
-const BUBBLES: BubblePopulation = { rateHz: 250, amplitude: 0.2, distanceRatio: 7, medianHz: 5500, logDeviation: 0.35 };
+const DROPLET_RATE_HZ: number = 260;
+const DROPLET_AMPLITUDE: number = 0.37;
+const BUBBLES: BubblePopulation = {
+  rateHz: 210,
+  amplitude: 0.23,
+  distanceRatio: 6.6,
+  medianHz: 5400,
+  logDeviation: 0.35,
+};
 const SPLASH_RATE_HZ: number = 25;
 const SPLASH_DEPTH: number = 0.9;
 

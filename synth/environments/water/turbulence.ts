@@ -6,15 +6,15 @@ import { MidSideBus } from '../shared/mid-side-bus';
 import { ModulatedBand } from '../shared/modulated-band';
 import { getFrequencyFactor } from './bubble-size';
 
-const CENTER_HZ: number = 760;
-const QUALITY_FACTOR: number = 0.55;
+const CENTER_HZ: number = 820;
+const QUALITY_FACTOR: number = 0.72;
 const SHELF_HZ: number = 3000;
-const SHELF_GAIN: number = 0.85;
-const AMPLITUDE: number = 0.034;
+const SHELF_GAIN: number = 0.53;
+const AMPLITUDE: number = 0.03;
 /** The diffuse rush carries farther than single bubbles do. */
 const FAR_GAIN: number = 1.5;
-const EDDY_RATE_HZ: number = 11;
-const EDDY_DEPTH: number = 0.23;
+const EDDY_RATE_HZ: number = 30;
+const EDDY_DEPTH: number = 0.12;
 
 /** The rush of turbulent flow: the bubbles that are too faint to be heard singly. */
 export class Turbulence {

@@ -13,11 +13,11 @@ import { Spray } from './spray';
 import { Turbulence } from './turbulence';
 
 const RESPONSE: IntensityResponse = {
-  gainDb: 0,
+  gainDb: 1.9,
   amountRangeDb: 3,
   positionRangeDb: -3,
   densityLogRange: 0.7,
-  gustDepth: 0.45,
+  gustDepth: 0.4,
 };
 const GURGLE_COUNT: i32 = 4;
 const REVERB_DECAY_SECONDS: number = 0.45;
