@@ -6,7 +6,7 @@ export const BABY_MIXES = {
   heldClose: composeMix({
     nodes: [
       {
-        pad: { color: BROWN_COLOR, tilt: 0.15, level: 0.62, width: 0.8 },
+        pad: { color: BROWN_COLOR, tilt: 0.15, level: 0.61, width: 0.8 },
         motion: { kind: 'pulse', periodSec: 5 },
       },
       {
@@ -24,7 +24,7 @@ export const BABY_MIXES = {
         motion: { kind: 'breathe', periodSec: 5 },
       },
       {
-        pad: { color: BROWN_COLOR, tilt: 0.35, level: 0.51, width: 0.9 },
+        pad: { color: BROWN_COLOR, tilt: 0.35, level: 0.5, width: 0.9 },
       },
     ],
   }),
@@ -33,11 +33,11 @@ export const BABY_MIXES = {
   carRide: composeMix({
     nodes: [
       {
-        pad: { color: VIOLET_COLOR, tilt: -0.5, level: 0.63, width: 0.75 },
+        pad: { color: VIOLET_COLOR, tilt: -0.5, level: 0.65, width: 0.75 },
         environment: { kind: 'fan', amount: 0.25, position: 0.7, restlessness: 0.1 },
       },
       {
-        pad: { color: BROWN_COLOR, tilt: 0.35, level: 0.52, width: 0.95 },
+        pad: { color: BROWN_COLOR, tilt: 0.35, level: 0.54, width: 0.95 },
         motion: { kind: 'drift', periodSec: 45 },
         azimuthDeg: 180,
       },
@@ -53,7 +53,7 @@ export const BABY_MIXES = {
         azimuthDeg: 345,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: 0.3, level: 0.62, width: 0.7 },
+        pad: { color: BLUE_COLOR, tilt: 0.3, level: 0.61, width: 0.7 },
         environment: { kind: 'rain', amount: 0.35, position: 0.7, restlessness: 0.1 },
         azimuthDeg: 25,
       },

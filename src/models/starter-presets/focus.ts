@@ -6,11 +6,11 @@ export const FOCUS_MIXES = {
   quietMind: composeMix({
     nodes: [
       {
-        pad: { color: PINK_COLOR, tilt: -0.3, level: 0.59, width: 0.8 },
+        pad: { color: PINK_COLOR, tilt: -0.3, level: 0.6, width: 0.8 },
         azimuthDeg: 340,
       },
       {
-        pad: { color: BROWN_COLOR, tilt: 0.4, level: 0.48, width: 0.9 },
+        pad: { color: BROWN_COLOR, tilt: 0.4, level: 0.49, width: 0.9 },
         azimuthDeg: 25,
       },
     ],
@@ -20,17 +20,17 @@ export const FOCUS_MIXES = {
   forestStream: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: -0.05, level: 0.62, width: 0.95 },
+        pad: { color: BLUE_COLOR, tilt: -0.05, level: 0.6, width: 0.95 },
         environment: { kind: 'water', amount: 0.45, position: 0.25, restlessness: 0.35 },
         azimuthDeg: 340,
       },
       {
-        pad: { color: WHITE_COLOR, tilt: -0.65, level: 0.4, width: 0.7 },
+        pad: { color: WHITE_COLOR, tilt: -0.65, level: 0.39, width: 0.7 },
         environment: { kind: 'water', amount: 0.75, position: 0.65, restlessness: 0.2 },
         azimuthDeg: 60,
       },
       {
-        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.5, width: 0.6 },
+        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.49, width: 0.6 },
         environment: { kind: 'birds', amount: 0.35, position: 0.5, restlessness: 0.25 },
         azimuthDeg: 150,
       },
@@ -58,12 +58,12 @@ export const FOCUS_MIXES = {
   mountainAir: composeMix({
     nodes: [
       {
-        pad: { color: WHITE_COLOR, tilt: 0.45, level: 0.5, width: 0.95 },
+        pad: { color: WHITE_COLOR, tilt: 0.45, level: 0.52, width: 0.95 },
         environment: { kind: 'wind', amount: 0.55, position: 0.15, restlessness: 0.35 },
         azimuthDeg: 20,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: -0.35, level: 0.32, width: 0.8 },
+        pad: { color: BLUE_COLOR, tilt: -0.35, level: 0.33, width: 0.8 },
         environment: { kind: 'water', amount: 0.85, position: 0.6, restlessness: 0.2 },
         motion: { kind: 'drift', periodSec: 60 },
         azimuthDeg: 310,

@@ -6,7 +6,7 @@ export const SLEEP_MIXES = {
   deepSleep: composeMix({
     nodes: [
       {
-        pad: { color: BROWN_COLOR, tilt: 0.1, level: 0.66, width: 1 },
+        pad: { color: BROWN_COLOR, tilt: 0.1, level: 0.65, width: 1 },
         motion: { kind: 'breathe', periodSec: 12 },
       },
     ],
@@ -32,17 +32,17 @@ export const SLEEP_MIXES = {
   nightField: composeMix({
     nodes: [
       {
-        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.55, width: 0.6 },
+        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.52, width: 0.6 },
         environment: { kind: 'crickets', amount: 0.45, position: 0.65, restlessness: 0.2 },
         azimuthDeg: 35,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: -0.1, level: 0.62, width: 0.85 },
+        pad: { color: BLUE_COLOR, tilt: -0.1, level: 0.58, width: 0.85 },
         environment: { kind: 'wind', amount: 0.3, position: 0.45, restlessness: 0.2 },
         azimuthDeg: 325,
       },
       {
-        pad: { color: BROWN_COLOR, tilt: -0.7, level: 0.37, width: 0.75 },
+        pad: { color: BROWN_COLOR, tilt: -0.7, level: 0.35, width: 0.75 },
         motion: { kind: 'drift', periodSec: 120 },
         azimuthDeg: 180,
       },
@@ -54,7 +54,7 @@ export const SLEEP_MIXES = {
   lowTide: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: -0.25, level: 0.69, width: 1 },
+        pad: { color: BLUE_COLOR, tilt: -0.25, level: 0.7, width: 1 },
         environment: { kind: 'ocean', amount: 0.35, position: 0.65, restlessness: 0.1 },
       },
       {
@@ -68,12 +68,12 @@ export const SLEEP_MIXES = {
   winterCabin: composeMix({
     nodes: [
       {
-        pad: { color: BROWN_COLOR, tilt: -0.4, level: 0.51, width: 0.9 },
+        pad: { color: BROWN_COLOR, tilt: -0.4, level: 0.48, width: 0.9 },
         environment: { kind: 'fire', amount: 0.5, position: 0.65, restlessness: 0 },
         azimuthDeg: 355,
       },
       {
-        pad: { color: WHITE_COLOR, tilt: 0.35, level: 0.62, width: 0.85 },
+        pad: { color: WHITE_COLOR, tilt: 0.35, level: 0.59, width: 0.85 },
         environment: { kind: 'wind', amount: 0.6, position: 0.5, restlessness: 0.15 },
         azimuthDeg: 160,
       },
@@ -99,11 +99,11 @@ export const SLEEP_MIXES = {
   nightFlight: composeMix({
     nodes: [
       {
-        pad: { color: BLACK_COLOR, tilt: -0.3, level: 0.44, width: 0.95 },
+        pad: { color: BLACK_COLOR, tilt: -0.3, level: 0.45, width: 0.95 },
         azimuthDeg: 200,
       },
       {
-        pad: { color: BROWN_COLOR, tilt: 0.55, level: 0.49, width: 0.8 },
+        pad: { color: BROWN_COLOR, tilt: 0.55, level: 0.5, width: 0.8 },
         motion: { kind: 'drift', periodSec: 120 },
       },
       {

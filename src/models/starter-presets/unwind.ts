@@ -6,12 +6,12 @@ export const UNWIND_MIXES = {
   firstLight: composeMix({
     nodes: [
       {
-        pad: { color: PINK_COLOR, tilt: 0.25, level: 0.55, width: 0.9 },
+        pad: { color: PINK_COLOR, tilt: 0.25, level: 0.54, width: 0.9 },
         environment: { kind: 'birds', amount: 0.65, position: 0.4, restlessness: 0.45 },
         azimuthDeg: 20,
       },
       {
-        pad: { color: BLUE_COLOR, tilt: -0.45, level: 0.45, width: 0.8 },
+        pad: { color: BLUE_COLOR, tilt: -0.45, level: 0.44, width: 0.8 },
         environment: { kind: 'wind', amount: 0.25, position: 0.2, restlessness: 0.3 },
         azimuthDeg: 310,
       },
@@ -27,7 +27,7 @@ export const UNWIND_MIXES = {
         environment: { kind: 'fire', amount: 0.7, position: 0.3, restlessness: 0.3 },
       },
       {
-        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.48, width: 0.6 },
+        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.49, width: 0.6 },
         environment: { kind: 'crickets', amount: 0.5, position: 0.55, restlessness: 0.4 },
         azimuthDeg: 145,
       },
@@ -43,12 +43,12 @@ export const UNWIND_MIXES = {
   templeGarden: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: 0.55, level: 0.56, width: 0.85 },
+        pad: { color: BLUE_COLOR, tilt: 0.55, level: 0.57, width: 0.85 },
         environment: { kind: 'water', amount: 0.05, position: 0.15, restlessness: 0.3 },
         azimuthDeg: 340,
       },
       {
-        pad: { color: PINK_COLOR, tilt: -0.3, level: 0.51, width: 0.75 },
+        pad: { color: PINK_COLOR, tilt: -0.3, level: 0.52, width: 0.75 },
         environment: { kind: 'birds', amount: 0.3, position: 0.45, restlessness: 0.2 },
         azimuthDeg: 35,
       },
@@ -61,12 +61,12 @@ export const UNWIND_MIXES = {
   openSea: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: -0.15, level: 0.56, width: 1 },
+        pad: { color: BLUE_COLOR, tilt: -0.15, level: 0.59, width: 1 },
         environment: { kind: 'ocean', amount: 0.7, position: 0.2, restlessness: 0.5 },
         azimuthDeg: 350,
       },
       {
-        pad: { color: WHITE_COLOR, tilt: 0.55, level: 0.39, width: 0.7 },
+        pad: { color: WHITE_COLOR, tilt: 0.55, level: 0.4, width: 0.7 },
         environment: { kind: 'wind', amount: 0.45, position: 0.3, restlessness: 0.45 },
         motion: { kind: 'drift', periodSec: 50 },
         azimuthDeg: 60,
@@ -82,7 +82,7 @@ export const UNWIND_MIXES = {
         motion: { kind: 'orbit', periodSec: 60 },
       },
       {
-        pad: { color: WHITE_COLOR, tilt: -0.5, level: 0.37, width: 0.4 },
+        pad: { color: WHITE_COLOR, tilt: -0.5, level: 0.38, width: 0.4 },
         motion: { kind: 'orbit', periodSec: 97 },
         azimuthDeg: 180,
       },
