@@ -16,8 +16,8 @@ export class Feel {
 /** In the order of `FeelKind`. */
 const FEELS: Feel[] = [
   { scaleMask: MAJOR_SCALE, lowestPadPitch: 39, lowestBowlPitch: 45, cutoffHz: 950, evenHarmonicGain: 1 },
-  { scaleMask: LYDIAN_SCALE, lowestPadPitch: 47, lowestBowlPitch: 51, cutoffHz: 1900, evenHarmonicGain: 1.1 },
-  { scaleMask: NATURAL_MINOR_SCALE, lowestPadPitch: 35, lowestBowlPitch: 43, cutoffHz: 620, evenHarmonicGain: 0.85 },
+  { scaleMask: LYDIAN_SCALE, lowestPadPitch: 47, lowestBowlPitch: 51, cutoffHz: 1700, evenHarmonicGain: 1.1 },
+  { scaleMask: NATURAL_MINOR_SCALE, lowestPadPitch: 36, lowestBowlPitch: 43, cutoffHz: 660, evenHarmonicGain: 0.85 },
   { scaleMask: MAJOR_HEXATONIC_SCALE, lowestPadPitch: 44, lowestBowlPitch: 48, cutoffHz: 1400, evenHarmonicGain: 0.4 },
   { scaleMask: DORIAN_SCALE, lowestPadPitch: 42, lowestBowlPitch: 46, cutoffHz: 1150, evenHarmonicGain: 0.6 },
 ];

@@ -8,18 +8,18 @@ import { PartialPair } from './partial-pair';
 
 // The seventh harmonic is out of tune with every chord. The fifth, a major third, is weak for the sake of minor chords.
 const HARMONIC_NUMBERS: i32[] = [1, 2, 3, 4, 5, 6, 8];
-const HARMONIC_GAINS: number[] = [1, 0.55, 0.36, 0.27, 0.13, 0.17, 0.13];
+const HARMONIC_GAINS: number[] = [1, 0.6, 0.5, 0.45, 0.22, 0.36, 0.33];
 export const PAD_PARTIAL_COUNT: i32 = 7;
 const MELODY_PARTIAL_COUNT: i32 = 4;
 
-const BASS_GAIN: number = 0.024;
-const UPPER_GAIN: number = 0.0192;
-const MELODY_GAIN: number = 0.02;
+const BASS_GAIN: number = 0.022;
+const UPPER_GAIN: number = 0.022;
+const MELODY_GAIN: number = 0.025;
 const MAX_HARMONIC_GAIN: number = 0.007;
 
 const SWELL_SECONDS: number = 7;
 const BASS_SWELL_DEPTH: number = 0.15;
-const UPPER_SWELL_DEPTH: number = 0.65;
+const UPPER_SWELL_DEPTH: number = 0.5;
 const PARTIAL_DRIFT_SECONDS: number = 3;
 const PARTIAL_DRIFT_DEPTH: number = 0.6;
 
@@ -27,9 +27,9 @@ const FREQUENCY_FRACTION_PER_CENT: number = Math.LN2 / 1200;
 // These two keep the fundamental's instantaneous frequency within 2 cents.
 const FUNDAMENTAL_DETUNE_CENTS: number = 2.5;
 const FUNDAMENTAL_BEAT_DEPTH: number = 0.33;
-const MIN_CHORUS_CENTS: number = 5;
-const MAX_CHORUS_CENTS: number = 11;
-const CHORUS_BEAT_DEPTH: number = 0.65;
+const MIN_CHORUS_CENTS: number = 3;
+const MAX_CHORUS_CENTS: number = 7;
+const CHORUS_BEAT_DEPTH: number = 0.6;
 
 class PadPartial {
   readonly harmonicNumber: number;
