@@ -16,7 +16,7 @@ export const FOCUS_MIXES = {
     ],
   }),
 
-  // A brook on the left, a deeper pool on the right, and a few far birds.
+  // A brook on the left, a deeper pool on the right, and a few birds.
   forestStream: composeMix({
     nodes: [
       {
@@ -30,8 +30,8 @@ export const FOCUS_MIXES = {
         azimuthDeg: 60,
       },
       {
-        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.49, width: 0.6 },
-        environment: { kind: 'birds', amount: 0.35, position: 0.5, restlessness: 0.25 },
+        pad: { color: VIOLET_COLOR, tilt: 0.7, level: 0.55, width: 0.6 },
+        environment: { kind: 'birds', amount: 0.35, position: 0.4, restlessness: 0.25 },
         azimuthDeg: 150,
       },
     ],

@@ -54,11 +54,11 @@ export const SLEEP_MIXES = {
   lowTide: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: -0.25, level: 0.7, width: 1 },
+        pad: { color: BLUE_COLOR, tilt: -0.25, level: 0.65, width: 1 },
         environment: { kind: 'ocean', amount: 0.35, position: 0.65, restlessness: 0.1 },
       },
       {
-        pad: { color: BROWN_COLOR, tilt: 0.45, level: 0.44, width: 0.7 },
+        pad: { color: BROWN_COLOR, tilt: 0.45, level: 0.41, width: 0.7 },
         azimuthDeg: 180,
       },
     ],

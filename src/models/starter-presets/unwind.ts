@@ -23,11 +23,11 @@ export const UNWIND_MIXES = {
   campfire: composeMix({
     nodes: [
       {
-        pad: { color: BROWN_COLOR, tilt: -0.3, level: 0.56, width: 1 },
+        pad: { color: BROWN_COLOR, tilt: -0.3, level: 0.55, width: 1 },
         environment: { kind: 'fire', amount: 0.7, position: 0.3, restlessness: 0.3 },
       },
       {
-        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.49, width: 0.6 },
+        pad: { color: VIOLET_COLOR, tilt: 0.65, level: 0.48, width: 0.6 },
         environment: { kind: 'crickets', amount: 0.5, position: 0.55, restlessness: 0.4 },
         azimuthDeg: 145,
       },
@@ -61,12 +61,12 @@ export const UNWIND_MIXES = {
   openSea: composeMix({
     nodes: [
       {
-        pad: { color: BLUE_COLOR, tilt: -0.15, level: 0.59, width: 1 },
+        pad: { color: BLUE_COLOR, tilt: -0.15, level: 0.55, width: 1 },
         environment: { kind: 'ocean', amount: 0.7, position: 0.2, restlessness: 0.5 },
         azimuthDeg: 350,
       },
       {
-        pad: { color: WHITE_COLOR, tilt: 0.55, level: 0.4, width: 0.7 },
+        pad: { color: WHITE_COLOR, tilt: 0.55, level: 0.38, width: 0.7 },
         environment: { kind: 'wind', amount: 0.45, position: 0.3, restlessness: 0.45 },
         motion: { kind: 'drift', periodSec: 50 },
         azimuthDeg: 60,
