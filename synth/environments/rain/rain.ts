@@ -11,7 +11,7 @@ import { Patter } from './patter';
 import { Wash } from './wash';
 
 const RESPONSE: IntensityResponse = {
-  gainDb: 1.1,
+  gainDb: 1.3,
   amountRangeDb: 2,
   positionRangeDb: -2,
   densityLogRange: 1,

@@ -12,7 +12,7 @@ export const LEAF: Material = {
 
 /** Wet stone gives a sharp click, then a spray of secondary droplets. */
 export const STONE: Material = {
-  gain: 1.1,
+  gain: 1,
   minHz: 2500,
   maxHz: 8000,
   qualityFactor: 1.1,

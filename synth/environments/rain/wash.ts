@@ -9,9 +9,9 @@ import { ModulatedBand } from '../shared/modulated-band';
 // One very wide band, with a step down from the body of the rain to its hiss.
 const CENTER_HZ: number = 660;
 const QUALITY_FACTOR: number = 0.088;
-const SHELF_HZ: number = 740;
-const SHELF_GAIN: number = 0.25;
-const AMPLITUDE: number = 0.095;
+const SHELF_HZ: number = 520;
+const SHELF_GAIN: number = 0.19;
+const AMPLITUDE: number = 0.12;
 const MODULATION_RATE_HZ: number = 7;
 const MODULATION_DEPTH: number = 0.15;
 const SWAY_RATE_HZ: number = 0.25;

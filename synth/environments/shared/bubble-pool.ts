@@ -5,7 +5,7 @@ import { getAudibleTimeConstantCount, Transient, TransientPool } from './transie
 
 // A bubble's amplitude decays by `CLOUD_DAMPING + THERMAL_DAMPING * sqrt(frequencyHz)` nepers per cycle. The first
 // term is fitted to streams, where a bubble also loses energy to its neighbors and to turbulence.
-const CLOUD_DAMPING: number = 0.13;
+const CLOUD_DAMPING: number = 0.11;
 const THERMAL_DAMPING: number = 0.0014;
 
 /** A decaying sinusoid from a two-pole recursion whose first coefficient moves linearly. */

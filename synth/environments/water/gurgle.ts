@@ -11,10 +11,10 @@ const LOWEST_HZ: number = 430;
 const HIGHEST_HZ: number = 1800;
 const LOWEST_BUBBLE_RATE_HZ: number = 16;
 const HIGHEST_BUBBLE_RATE_HZ: number = 49;
-const LOWEST_AMPLITUDE: number = 0.15;
-const HIGHEST_AMPLITUDE: number = 0.24;
+const LOWEST_AMPLITUDE: number = 0.13;
+const HIGHEST_AMPLITUDE: number = 0.2;
 const DISTANCE_RATIO: number = 6;
-const CLUSTERING: Clustering = { decaySeconds: 0.034, calmSize: 2, restlessSize: 8 };
+const CLUSTERING: Clustering = { decaySeconds: 0.034, calmSize: 1, restlessSize: 6 };
 // Standard deviations of the natural logarithm of frequency, between clusters and within one.
 const CLUSTER_LOG_DEVIATION: number = 0.22;
 const BUBBLE_LOG_DEVIATION: number = 0.25;

@@ -12,7 +12,7 @@ const DROPLET_RATE_HZ: number = 260;
 const DROPLET_AMPLITUDE: number = 0.37;
 const BUBBLES: BubblePopulation = {
   rateHz: 210,
-  amplitude: 0.23,
+  amplitude: 0.21,
   distanceRatio: 6.6,
   medianHz: 5400,
   logDeviation: 0.35,

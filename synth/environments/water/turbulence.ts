@@ -6,11 +6,11 @@ import { MidSideBus } from '../shared/mid-side-bus';
 import { ModulatedBand } from '../shared/modulated-band';
 import { getFrequencyFactor } from './bubble-size';
 
-const CENTER_HZ: number = 820;
+const CENTER_HZ: number = 700;
 const QUALITY_FACTOR: number = 0.72;
 const SHELF_HZ: number = 3000;
-const SHELF_GAIN: number = 0.53;
-const AMPLITUDE: number = 0.03;
+const SHELF_GAIN: number = 0.62;
+const AMPLITUDE: number = 0.031;
 /** The diffuse rush carries farther than single bubbles do. */
 const FAR_GAIN: number = 1.5;
 const EDDY_RATE_HZ: number = 30;

@@ -22,7 +22,7 @@ const RESPONSE: IntensityResponse = {
 const GURGLE_COUNT: i32 = 4;
 const REVERB_DECAY_SECONDS: number = 0.45;
 const NEAR_REVERB_SEND: number = 0.15;
-const FAR_REVERB_SEND: number = 0.8;
+const FAR_REVERB_SEND: number = 0.6;
 
 /** A stream over stones: gurgles, ripples and spray above the rush of turbulent flow. */
 export class Water implements Environment {
