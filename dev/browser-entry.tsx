@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
 import { AppRoot } from '@/app-root';
 import { AppProviders } from '@/providers/app-providers';
 import { createRuntime } from '@/runtime';
@@ -12,7 +13,7 @@ const runtime = createRuntime(createBrowserServices(device));
 const hasSimulator = new URLSearchParams(location.search).get('simulator') !== 'off';
 
 // Browser tests and the debugger console reach the app's state and the stand-ins through this global.
-Object.assign(globalThis, { lullglass: { runtime, ...device } });
+Object.assign(globalThis, { lullglass: { runtime, router, ...device } });
 
 registerRootComponent(() => (
   <AppProviders runtime={runtime}>
