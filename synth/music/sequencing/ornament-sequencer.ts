@@ -40,8 +40,8 @@ export const HARMONIC_STYLE: OrnamentStyle = {
 
 export const CHIME_STYLE: OrnamentStyle = {
   role: NoteRole.Chime,
-  lowestInterval: 31,
-  highestInterval: 44,
+  lowestInterval: 36,
+  highestInterval: 48,
   allowsNinth: true,
   attackSeconds: 0.03,
   releaseSeconds: 12,

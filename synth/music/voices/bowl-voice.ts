@@ -26,7 +26,7 @@ const RUB_PRESSURE_DEPTH: number = 0.25;
 const SYMPATHETIC_GAIN: number = 0.0025;
 /** Every bowl enters ringing softly, which announces a new chord. */
 const ENTRY_GAIN: number = 0.007;
-const MIN_CHIME_GAIN: number = 0.008;
+const MIN_CHIME_GAIN: number = 0.011;
 const MAX_CHIME_GAIN: number = 0.018;
 const CHIME_DECAY_RATIO: number = 0.17;
 
