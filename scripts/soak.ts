@@ -31,7 +31,7 @@ async function soakScene(driverPath: string, name: string, scene: Scene, hours: 
 runMain(async () => {
   const hours = parsePositiveInteger('hours');
   const seed = parsePositiveInteger('seed');
-  console.log(`Rendering ${hours} h of two scenes, which takes about a minute per hour.`);
+  console.log(`Rendering ${hours} h of two scenes, which takes a few minutes per hour.`);
   await withHostDriver((driverPath) =>
     Promise.all([
       soakScene(driverPath, 'Plain noise node', PLAIN_SCENE, hours, seed),
