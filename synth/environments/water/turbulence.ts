@@ -9,12 +9,12 @@ import { getFrequencyFactor } from './bubble-size';
 const CENTER_HZ: number = 700;
 const QUALITY_FACTOR: number = 0.72;
 const SHELF_HZ: number = 3000;
-const SHELF_GAIN: number = 0.62;
-const AMPLITUDE: number = 0.031;
+const SHELF_GAIN: number = 0.72;
+const AMPLITUDE: number = 0.03;
 /** The diffuse rush carries farther than single bubbles do. */
-const FAR_GAIN: number = 1.5;
+const FAR_GAIN: number = 1.2;
 const EDDY_RATE_HZ: number = 30;
-const EDDY_DEPTH: number = 0.12;
+const EDDY_DEPTH: number = 0.15;
 
 /** The rush of turbulent flow: the bubbles that are too faint to be heard singly. */
 export class Turbulence {

@@ -13,7 +13,7 @@ import { Spray } from './spray';
 import { Turbulence } from './turbulence';
 
 const RESPONSE: IntensityResponse = {
-  gainDb: 1.9,
+  gainDb: 2.1,
   amountRangeDb: 3,
   positionRangeDb: -3,
   densityLogRange: 0.7,
