@@ -1,5 +1,5 @@
 import { clampNumber } from '@synth/dsp/math';
-import type { Size } from '@/hooks/use-measured-size';
+import type { Extent } from '@/utils/geometry';
 import { PITCH_CLASSES } from '@/utils/music-labels';
 
 const WHITE_PITCH_CLASSES = [0, 2, 4, 5, 7, 9, 11];
@@ -16,11 +16,11 @@ export interface KeyLayout {
   isBlack: boolean;
   /** The edge nearest the player, where the label is. */
   frontEdge: 'bottom' | 'right';
-  frame: Size & { left: number; top: number };
+  frame: Extent & { left: number; top: number };
 }
 
 /** Lays out one octave, from C, over the whole of `size`. */
-export function createKeyLayouts({ width, height }: Size): KeyLayout[] {
+export function createKeyLayouts({ width, height }: Extent): KeyLayout[] {
   const isVertical = width < MIN_HORIZONTAL_WIDTH && height > width;
   const keySpacing = ((isVertical ? height : width) + KEY_GAP) / WHITE_PITCH_CLASSES.length;
   const whiteLength = isVertical ? width : height;

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,8 +11,6 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { closeScreen } from '@/utils/close-screen';
 import { getChordName } from '@/utils/music-labels';
 import { KeysCard } from './keys-card';
-
-const TABLET_MAX_CARD_HEIGHT = 520;
 
 export function KeysScreen(): ReactNode {
   const { t } = useTranslation();
@@ -29,13 +28,13 @@ export function KeysScreen(): ReactNode {
         subtitle={chord ? t('keys.nowPlaying', { chord: getChordName(chord, t) }) : t('music.keyHint')}
         actions={
           <>
-            <PlayButton />
+            <PlayButton size={44} />
             <IconButton label={t('common.close')} icon="close" onPress={closeScreen} />
           </>
         }
       />
       <View className="flex-1 justify-center">
-        <View className="flex-1" style={isTablet && { maxHeight: TABLET_MAX_CARD_HEIGHT }}>
+        <View className={clsx('flex-1', isTablet && 'max-h-130')}>
           <KeysCard />
         </View>
       </View>

@@ -18,7 +18,10 @@ export function RootNavigator(): ReactNode {
     <LocaleProvider direction={direction}>
       <NavigationThemeProvider value={navigationTheme}>
         <WindowRoot>
-          <Stack screenOptions={{ headerShown: false, animation: 'slide_from_bottom' }}>
+          {/* The full-screen back swipe of iOS would compete with sliders, the dial and the tour. */}
+          <Stack
+            screenOptions={{ headerShown: false, animation: 'slide_from_bottom', fullScreenGestureEnabled: false }}
+          >
             <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
             <Stack.Screen name="tour" options={{ animation: 'fade' }} />
             <Stack.Screen name="visualizer" options={{ animation: 'fade' }} />

@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 
+/** iOS ignores `minimumFontScale`, so a longer title gets a fixed smaller size and is truncated. */
+const MAX_FITTED_TITLE_LENGTH = 20;
+
 export interface ScreenHeaderProps {
   title: string;
   /** A mark directly after the title. */
@@ -13,6 +16,8 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, titleAccessory, subtitle, actions }: ScreenHeaderProps): ReactNode {
+  const isFitted = title.length <= MAX_FITTED_TITLE_LENGTH;
+
   return (
     <View className="min-h-13 flex-row items-center gap-2">
       <View className="flex-1">
@@ -20,9 +25,9 @@ export function ScreenHeader({ title, titleAccessory, subtitle, actions }: Scree
           <AppText
             role="heading"
             className="shrink"
-            variant="title"
+            variant={isFitted ? 'title' : 'heading'}
             numberOfLines={1}
-            adjustsFontSizeToFit
+            adjustsFontSizeToFit={isFitted}
             minimumFontScale={0.7}
             maxFontSizeMultiplier={1.4}
           >

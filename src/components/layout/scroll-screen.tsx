@@ -12,7 +12,12 @@ export function ScrollScreen({ scrollRef, children, ...headerProps }: ScrollScre
 
   return (
     <Screen {...headerProps}>
-      <ScrollView ref={scrollRef} contentInsetAdjustmentBehavior="never" showsVerticalScrollIndicator={false}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentInsetAdjustmentBehavior="never"
+        showsVerticalScrollIndicator={false}
+      >
         <View className="gap-5" style={scrollPadding}>
           {children}
         </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useLanguage } from '@/hooks/use-language';
 import { ToastOutlet } from './toast-outlet';
 
@@ -7,15 +8,17 @@ interface WindowRootProps {
   children: ReactNode;
 }
 
-/** What each native window needs, the app's and a sheet's: a gesture root, the layout direction and toasts. */
+/** What each native window needs, the app's and a sheet's: gestures, layout direction, safe area and toasts. */
 export function WindowRoot({ children }: WindowRootProps): ReactNode {
   // I18nManager.forceRTL needs a reload, which would stop the sound.
   const { direction } = useLanguage();
 
   return (
     <GestureHandlerRootView style={{ flex: 1, direction }}>
-      {children}
-      <ToastOutlet />
+      <SafeAreaProvider>
+        {children}
+        <ToastOutlet />
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

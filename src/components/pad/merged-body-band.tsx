@@ -4,6 +4,9 @@ import { AnimatedPath } from '@/components/ui/animated-path';
 import { formatOutlinePath } from '@/utils/pad/merged-outline';
 import type { NodeLayout } from '@/utils/pad/pad-layout';
 
+/** A shape outside the view box. For an empty path, iOS paints the gradient over the whole canvas. */
+const OFFSCREEN_PATH = 'M9000 9000h1v1Z';
+
 interface MergedBodyBandProps {
   nodeLayout: DerivedValue<NodeLayout | undefined>;
   paint: string;
@@ -17,7 +20,7 @@ interface MergedBodyBandProps {
 export function MergedBodyBand({ nodeLayout, paint, width, opacity, fillOpacity }: MergedBodyBandProps): ReactNode {
   const pathProps = useAnimatedProps(() => {
     const node = nodeLayout.get();
-    return { d: node ? formatOutlinePath(node.outline, node, width / 2) : '' };
+    return { d: node?.outline.length ? formatOutlinePath(node.outline, node, width / 2) : OFFSCREEN_PATH };
   });
 
   return (

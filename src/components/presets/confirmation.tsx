@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface ConfirmationProps {
   warning: string;
@@ -21,9 +22,11 @@ export function Confirmation({
   onConfirm,
   onCancel,
 }: ConfirmationProps): ReactNode {
+  useAnnouncement(warning);
+
   return (
     <>
-      <AppText role="alert" aria-live="polite" variant="paragraph" tone="muted" className="px-1">
+      <AppText role="alert" variant="paragraph" tone="muted" className="px-1">
         {warning}
       </AppText>
       <View className="gap-2">

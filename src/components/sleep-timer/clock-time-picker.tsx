@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCurrentMinute } from '@/hooks/use-current-minute';
 import { useFormatter } from '@/hooks/use-formatter';
 import { getNextClockTimeMs, MINUTES_PER_DAY } from '@/models/sleep-timer';
@@ -21,6 +22,7 @@ export function ClockTimePicker({ lastMinutes, onSelect }: ClockTimePickerProps)
   const [clockMinutes, setClockMinutes] = useState(lastMinutes);
   const endsAtMs = getNextClockTimeMs(clockMinutes, nowMs);
   const time = formatter.formatClockTime(endsAtMs);
+  useAnnouncement(time);
 
   function handleStep(offsetMinutes: number): void {
     setClockMinutes((minutes) => (minutes + offsetMinutes + MINUTES_PER_DAY) % MINUTES_PER_DAY);
@@ -28,7 +30,7 @@ export function ClockTimePicker({ lastMinutes, onSelect }: ClockTimePickerProps)
 
   return (
     <View className="gap-3">
-      <View accessible aria-live="polite" className="py-3.5">
+      <View accessible className="py-3.5">
         <AppText variant="title" tone="accent" align="center">
           {time}
         </AppText>

@@ -24,6 +24,7 @@ export function TimerCountdown({ tone }: TimerCountdownProps): ReactNode {
       spokenTime={t('sleepTimer.timeLeft', { duration: formatter.formatDuration(remainingSeconds) })}
       caption={describeTimer(timer, remainingSeconds, t, formatter)}
       tone={tone}
+      hasTabularDigits
     />
   );
 }

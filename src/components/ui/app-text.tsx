@@ -36,12 +36,21 @@ export function AppText({
   const { colors } = useTheme();
   const { direction } = useLanguage();
   const { weight, metrics } = VARIANTS[variant];
+  const { lineHeight, ...glyphMetrics } = metrics;
+  // With a fixed line height, a frame that is rounded down makes iOS shrink fitted text to its minimum size.
+  const lineStyle = !props.adjustsFontSizeToFit && { lineHeight };
   const fontStyle = useFontStyle(weight);
 
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[metrics, fontStyle, { color: colors[tone], textAlign: align, writingDirection: direction }, style]}
+      style={[
+        glyphMetrics,
+        lineStyle,
+        fontStyle,
+        { color: colors[tone], textAlign: align, writingDirection: direction },
+        style,
+      ]}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
-import { type ReactNode, useState } from 'react';
+import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFontStyle } from '@/hooks/use-font-style';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/providers/theme-provider';
@@ -8,6 +9,7 @@ import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
   label: string;
   /** Replaces the visible label, as in a search field. */
   icon?: IconName;
@@ -22,6 +24,7 @@ export function TextField({ label, icon, error, accessory, ...inputProps }: Text
   const fontStyle = useFontStyle('500');
   const [isFocused, setIsFocused] = useState(false);
   const hasError = error !== undefined;
+  useAnnouncement(error);
 
   return (
     <View className="gap-1.5">
@@ -62,7 +65,7 @@ export function TextField({ label, icon, error, accessory, ...inputProps }: Text
         {accessory}
       </View>
       {hasError && (
-        <AppText role="alert" aria-live="polite" variant="description" tone="danger" className="px-1">
+        <AppText role="alert" variant="description" tone="danger" className="px-1">
           {error}
         </AppText>
       )}

@@ -7,6 +7,7 @@ import { GlassOrb } from '@/components/glass/glass-orb';
 import { AppText } from '@/components/ui/app-text';
 import type { IconName } from '@/components/ui/icon';
 import { useAccessSummary } from '@/hooks/use-access-summary';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { type Access, TRIAL_SECONDS } from '@/models/entitlement';
 import { useTheme } from '@/providers/theme-provider';
@@ -28,6 +29,8 @@ export function AccessStatus(): ReactNode {
   const { colors } = useTheme();
   const { access, remainingSeconds, text } = useAccessSummary();
   const size = useWindowLayout().isCompact ? 96 : 128;
+  const explanation = t(`unlock.explanations.${access}`);
+  useAnnouncement(explanation);
 
   return (
     <View className="items-center gap-2 px-2 pt-7">
@@ -53,11 +56,11 @@ export function AccessStatus(): ReactNode {
           </Svg>
         )}
       </View>
-      <AppText role="heading" aria-live="polite" variant="heading" align="center">
+      <AppText role="heading" variant="heading" align="center">
         {text}
       </AppText>
       <AppText variant="paragraph" tone="muted" align="center">
-        {t(`unlock.explanations.${access}`)}
+        {explanation}
       </AppText>
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useAnimatedProps } from 'react-native-reanimated';
 import { AnimatedPath } from '@/components/ui/animated-path';
 import type { LiveSpectrum } from '@/hooks/use-live-spectrum';
-import type { Size } from '@/hooks/use-measured-size';
+import type { Extent } from '@/utils/geometry';
 import { createRibbonPath, type Ripple } from './ribbon-path';
 
 const MAX_THICKNESS_PER_WIDTH = 0.62;
@@ -10,7 +10,7 @@ const MAX_THICKNESS_PER_WIDTH = 0.62;
 interface RibbonLayerProps {
   spectrum: LiveSpectrum;
   ripple: Ripple;
-  size: Size;
+  size: Extent;
   paint: string;
 }
 
