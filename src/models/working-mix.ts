@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { mixSchema } from './mix';
+import { isMixEmpty, mixSchema } from './mix';
 
 /** The saved or starter preset that the working mix was loaded from or saved to. */
 const mixSourceSchema = v.object({ presetId: v.string(), name: v.string() });
@@ -13,3 +13,15 @@ export const workingMixSchema = v.object({
   isModified: v.boolean(),
 });
 export type WorkingMix = v.InferOutput<typeof workingMixSchema>;
+
+export const undoEntrySchema = v.object({
+  ...workingMixSchema.entries,
+  /** Whether another mix replaced this state as a whole, as opposed to an edit of it. */
+  wasReplaced: v.boolean(),
+});
+export type UndoEntry = v.InferOutput<typeof undoEntrySchema>;
+
+/** Whether the mix has sounds that no preset stores. */
+export function isMixUnsaved({ mix, source, isModified }: WorkingMix): boolean {
+  return !isMixEmpty(mix) && (isModified || source === null);
+}

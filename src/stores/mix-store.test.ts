@@ -1,15 +1,16 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { EMPTY_MIX } from '@/models/mix';
 import { DEFAULT_NODE_SETTINGS } from '@/models/sound-node';
-import { startRuntime } from '../../test/support/start-runtime';
+import { restartRuntime, startRuntime } from '../../test/support/start-runtime';
 
 const SOURCE = { presetId: 'preset-1', name: 'Stream' };
 const PRESET_MIX = { ...EMPTY_MIX, nodes: [{ ...DEFAULT_NODE_SETTINGS, id: 'node-1', order: 0, env: 'water' }] };
 
-let getState = null;
+let runtime = null;
+const getState = () => runtime.stores.mix.getState();
 
 beforeEach(async () => {
-  getState = (await startRuntime()).stores.mix.getState;
+  runtime = await startRuntime();
 });
 
 test('a seventh node is refused', () => {
@@ -82,5 +83,36 @@ describe('with a loaded preset', () => {
     getState().replaceSource(SOURCE.presetId, { ...SOURCE, name: 'Creek' });
     getState().undoChange();
     expect(getState().source.name).toBe('Creek');
+  });
+});
+
+describe('after a restart', () => {
+  const getEnvironments = () => getState().mix.nodes.map((node) => node.env);
+
+  async function replaceUnsavedMixAndRestart() {
+    getState().addNode({ env: 'rain' });
+    getState().loadMix(PRESET_MIX, SOURCE);
+    getState().addNode({ env: 'wind' });
+    runtime = await restartRuntime(runtime);
+  }
+
+  test('undo restores the unsaved mix that a preset replaced', async () => {
+    await replaceUnsavedMixAndRestart();
+    getState().undoChange();
+    expect(getEnvironments()).toEqual(['rain']);
+  });
+
+  test('a second undo returns to the edits made to that preset', async () => {
+    await replaceUnsavedMixAndRestart();
+    getState().undoChange();
+    getState().undoChange();
+    expect(getEnvironments()).toEqual(['water', 'wind']);
+  });
+
+  test('a saved mix that a preset replaced leaves nothing to undo', async () => {
+    getState().loadMix(PRESET_MIX, SOURCE);
+    getState().loadMix(PRESET_MIX, { presetId: 'preset-2', name: 'Creek' });
+    runtime = await restartRuntime(runtime);
+    expect(getState().undoStack).toEqual([]);
   });
 });

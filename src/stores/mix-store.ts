@@ -1,4 +1,5 @@
 import { MAX_NODE_COUNT } from '@synth/constants';
+import * as v from 'valibot';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 import type { EqualizerSettings } from '@/models/equalizer-settings';
@@ -6,13 +7,23 @@ import { EMPTY_MIX, isMixEmpty, type Mix } from '@/models/mix';
 import type { MusicSettings } from '@/models/music-settings';
 import { DEFAULT_NODE_SETTINGS, type NodeSettings, type SoundNode } from '@/models/sound-node';
 import type { SpaceSettings } from '@/models/space-settings';
-import { type MixSource, type WorkingMix, workingMixSchema } from '@/models/working-mix';
+import {
+  isMixUnsaved,
+  type MixSource,
+  type UndoEntry,
+  undoEntrySchema,
+  type WorkingMix,
+  workingMixSchema,
+} from '@/models/working-mix';
 import { createPersistOptions, type PersistedStore, type StoreStorage } from './persistence';
 
 const MAX_UNDO_COUNT = 100;
+const MAX_PERSISTED_UNDO_COUNT = 5;
+
+const persistedSchema = v.object({ ...workingMixSchema.entries, undoStack: v.fallback(v.array(undoEntrySchema), []) });
 
 export interface MixState extends WorkingMix {
-  undoStack: WorkingMix[];
+  undoStack: UndoEntry[];
   /** Returns the new node's id, or `null` when the mix already has `MAX_NODE_COUNT` nodes. */
   addNode(settings?: Partial<NodeSettings>): string | null;
   updateNode(nodeId: string, changes: Partial<NodeSettings>): void;
@@ -45,26 +56,37 @@ function hasChanges<Value extends object>(value: Value, changes: Partial<Value>)
   return JSON.stringify({ ...value, ...changes }) !== JSON.stringify(value);
 }
 
+/** Of the undo stack, only unsaved mixes that a load replaced outlive the process. */
+function getPersistedState({ mix, source, isModified, undoStack }: MixState): v.InferOutput<typeof persistedSchema> {
+  const replacedEntries = undoStack.filter((entry) => entry.wasReplaced && isMixUnsaved(entry));
+  return { mix, source, isModified, undoStack: replacedEntries.slice(-MAX_PERSISTED_UNDO_COUNT) };
+}
+
 export function createMixStore(storage: StoreStorage, createUuid: () => string): PersistedStore<MixState> {
   let gesturePhase: 'idle' | 'started' | 'recorded' = 'idle';
 
   return createStore<MixState>()(
     persist(
       (set, get) => {
-        function commitChange(next: WorkingMix): void {
-          const { mix, source, isModified, undoStack } = get();
+        function createUndoEntry({ wasReplaced }: { wasReplaced: boolean }): UndoEntry {
+          const { mix, source, isModified } = get();
+          return { mix, source, isModified, wasReplaced };
+        }
+
+        function commitChange(next: WorkingMix, undoEntry: UndoEntry): void {
           if (gesturePhase === 'recorded') {
             set(next);
             return;
           }
           if (gesturePhase === 'started') gesturePhase = 'recorded';
-          set({ ...next, undoStack: [...undoStack, { mix, source, isModified }].slice(-MAX_UNDO_COUNT) });
+          set({ ...next, undoStack: [...get().undoStack, undoEntry].slice(-MAX_UNDO_COUNT) });
         }
 
         function editMix(changes: Partial<Mix>): void {
           const mix = { ...get().mix, ...changes };
           // A mix whose last sound was removed no longer derives from its preset.
-          commitChange({ mix, source: isMixEmpty(mix) ? null : get().source, isModified: true });
+          const source = isMixEmpty(mix) ? null : get().source;
+          commitChange({ mix, source, isModified: true }, createUndoEntry({ wasReplaced: false }));
         }
 
         function editSection<Section extends 'music' | 'space' | 'eq'>(
@@ -107,7 +129,8 @@ export function createMixStore(storage: StoreStorage, createUuid: () => string):
           loadMix({ nodes, music, space, eq }, source) {
             gesturePhase = 'idle';
             const loadedNodes = assignOrder(nodes).map((node) => ({ ...node, id: createUuid() }));
-            commitChange({ mix: { nodes: loadedNodes, music, space, eq }, source, isModified: false });
+            const mix = { nodes: loadedNodes, music, space, eq };
+            commitChange({ mix, source, isModified: false }, createUndoEntry({ wasReplaced: true }));
           },
 
           markSaved(source) {
@@ -135,12 +158,17 @@ export function createMixStore(storage: StoreStorage, createUuid: () => string):
 
           undoChange() {
             gesturePhase = 'idle';
-            const { undoStack } = get();
-            set({ ...undoStack.at(-1), undoStack: undoStack.slice(0, -1) });
+            const entry = get().undoStack.at(-1);
+            if (!entry) return;
+            const { wasReplaced, ...restoredMix } = entry;
+            const undoStack = get().undoStack.slice(0, -1);
+            // After a restart one step skips every edit since the load, so the edited mix stays reachable.
+            if (wasReplaced && isMixUnsaved(get())) undoStack.unshift(createUndoEntry({ wasReplaced: true }));
+            set({ ...restoredMix, undoStack });
           },
         };
       },
-      createPersistOptions<MixState>('working-mix', workingMixSchema, storage),
+      { ...createPersistOptions<MixState>('working-mix', persistedSchema, storage), partialize: getPersistedState },
     ),
   );
 }

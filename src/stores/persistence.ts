@@ -3,8 +3,9 @@ import type { Mutate, StoreApi } from 'zustand';
 import type { PersistOptions, PersistStorage } from 'zustand/middleware';
 import type { KeyValueStorage } from '@/services/storage/key-value-storage';
 import type { System } from '@/services/system/system';
+import { captureResult } from '@/utils/result';
 
-const STORAGE_VERSION = 1;
+export const STORAGE_VERSION = 1;
 export const WRITE_DELAY_MS = 250;
 
 export type StoreStorage = PersistStorage<object>;
@@ -12,22 +13,42 @@ export type StoreStorage = PersistStorage<object>;
 /**
  * Creates JSON storage that writes each key at most once per `WRITE_DELAY_MS`, because a drag changes the mix on
  * every frame. In the background, where Android suspends timers, it writes at once.
+ * Each flush retries the failed writes. `onWriteError` is called once until all of them have succeeded.
  */
 export function createStoreStorage(storage: KeyValueStorage, system: System, onWriteError: () => void): StoreStorage {
   const pendingValues = new Map<string, unknown>();
+  /** Their stores hold defaults, which must not overwrite values that the next launch may be able to read. */
+  const unreadableKeys = new Set<string>();
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
+  let isErrorReported = false;
+
+  async function writeValue(key: string, value: unknown): Promise<void> {
+    if (unreadableKeys.has(key)) throw new Error(`Key "${key}" is read-only because reading it failed.`);
+    await storage.setItem(key, JSON.stringify(value));
+    if (pendingValues.get(key) === value) pendingValues.delete(key);
+    if (pendingValues.size === 0) isErrorReported = false;
+  }
+
+  function reportWriteError(): void {
+    if (!isErrorReported) onWriteError();
+    isErrorReported = true;
+  }
 
   function flushWrites(): void {
     clearTimeout(writeTimer);
     writeTimer = undefined;
-    for (const [key, value] of pendingValues) storage.setItem(key, JSON.stringify(value)).catch(onWriteError);
-    pendingValues.clear();
+    for (const [key, value] of pendingValues) writeValue(key, value).catch(reportWriteError);
   }
 
   system.onForegroundChange(flushWrites);
 
   return {
-    getItem: async (key) => JSON.parse((await storage.getItem(key)) ?? 'null'),
+    async getItem(key) {
+      const result = await captureResult(() => storage.getItem(key));
+      if (result.ok) return JSON.parse(result.value ?? 'null');
+      unreadableKeys.add(key);
+      return null;
+    },
     setItem(key, value) {
       pendingValues.set(key, value);
       if (system.isForeground()) writeTimer ??= setTimeout(flushWrites, WRITE_DELAY_MS);

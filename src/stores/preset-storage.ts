@@ -3,10 +3,10 @@ import * as v from 'valibot';
 import { type Preset, presetContentSchema } from '@/models/preset';
 import type { KeyValueStorage } from '@/services/storage/key-value-storage';
 import { captureResult } from '@/utils/result';
+import { STORAGE_VERSION } from './persistence';
 
 // Each preset has its own key and there is no index, so every change is one write that cannot affect another preset.
 const KEY_PREFIX = 'preset:';
-const STORAGE_VERSION = 1;
 
 const storedPresetSchema = v.object({ version: v.literal(STORAGE_VERSION), state: presetContentSchema });
 
