@@ -4,6 +4,7 @@ import { followLanguage } from '@/locales/follow-language';
 import { createPlaybackController, type PlaybackController } from '@/playback/playback-controller';
 import { createPurchaseController, type PurchaseController } from '@/playback/purchase-controller';
 import { startTrialMeter } from '@/playback/trial-meter';
+import { announceTrialEnd } from '@/playback/trial-notice';
 import type { Services } from '@/services/services';
 import { createStores, loadStores, type Stores } from '@/stores/create-stores';
 
@@ -29,6 +30,7 @@ export function createRuntime(services: Services): Runtime {
     await loadStores(stores);
     followLanguage(i18n, stores.prefs, services.system);
     startTrialMeter(playbackContext, playback);
+    announceTrialEnd(playbackContext);
     purchases.connectBilling();
     await playback.connectEngine();
   }

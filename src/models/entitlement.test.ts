@@ -10,8 +10,12 @@ function createPaidEntitlement(state, { renewalDay = null, trialUsedSec = TRIAL_
   return applyStoreEntitlement(createUnpaidEntitlement(trialUsedSec), { state, renewsAt }, PURCHASE_DATE);
 }
 
+function applyReport(entitlement, state, dayCount) {
+  return applyStoreEntitlement(entitlement, { state, renewsAt: null }, getDate(dayCount));
+}
+
 function getStateAfterReport(entitlement, state, dayCount) {
-  return applyStoreEntitlement(entitlement, { state, renewsAt: null }, getDate(dayCount)).state;
+  return applyReport(entitlement, state, dayCount).state;
 }
 
 describe('without an answer from the store', () => {
@@ -41,6 +45,21 @@ test.each(['subscribed', 'lifetime'])('an empty report within the grace period k
 
 test('an empty report after the grace period ends a subscription', () => {
   expect(getStateAfterReport(createPaidEntitlement('subscribed'), 'none', 8)).toBe('expired');
+});
+
+describe('Lifetime that the store first omits on day 100', () => {
+  const unlistedEntitlement = applyReport(createPaidEntitlement('lifetime'), 'none', 100);
+
+  test.each([
+    [107, 'lifetime'],
+    [108, 'expired'],
+  ])('is, after another empty report on day %d, %s', (dayCount, expected) => {
+    expect(getStateAfterReport(unlistedEntitlement, 'none', dayCount)).toBe(expected);
+  });
+
+  test('gets a new grace period once the store has listed it again', () => {
+    expect(getStateAfterReport(applyReport(unlistedEntitlement, 'lifetime', 101), 'none', 200)).toBe('lifetime');
+  });
 });
 
 test('a refund ends access at once', () => {

@@ -1,20 +1,23 @@
 import { addDays } from 'date-fns/addDays';
 import { max as getLatestDate } from 'date-fns/max';
 import * as v from 'valibot';
+import { timestampSchema } from './field-schemas';
 
 export const TRIAL_SECONDS = 86_400;
+/** The playback that a user without a sleep timer expects. */
+export const NIGHT_SECONDS = 10 * 3600;
 /** How long the last known purchase is trusted without confirmation from the store. */
 const GRACE_DAY_COUNT = 7;
-
-const timestampSchema = v.nullable(v.pipe(v.string(), v.isoTimestamp()));
 
 /** The stored entitlement. The Support ID is kept apart from it, in secure storage. */
 export const entitlementSchema = v.object({
   trialUsedSec: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(TRIAL_SECONDS)),
   state: v.picklist(['trial', 'expired', 'subscribed', 'lifetime']),
-  subscriptionRenewsAt: timestampSchema,
+  subscriptionRenewsAt: v.nullable(timestampSchema),
   /** When the store last confirmed a purchase. */
-  lastVerifiedAt: timestampSchema,
+  lastVerifiedAt: v.nullable(timestampSchema),
+  /** When the store first omitted a Lifetime purchase that it has not listed since. */
+  firstUnlistedAt: v.optional(v.nullable(timestampSchema), null),
 });
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 
@@ -23,6 +26,7 @@ export const NEW_ENTITLEMENT: Entitlement = {
   state: 'trial',
   subscriptionRenewsAt: null,
   lastVerifiedAt: null,
+  firstUnlistedAt: null,
 };
 
 /** What the store reports. `none` means that it lists no purchase, and `revoked` that it refunded one. */
@@ -38,8 +42,10 @@ export function isPaidState(state: string): state is 'subscribed' | 'lifetime' {
   return state === 'subscribed' || state === 'lifetime';
 }
 
-function isWithinGracePeriod({ lastVerifiedAt, subscriptionRenewsAt }: Entitlement, now: Date): boolean {
-  return now <= addDays(getLatestDate([lastVerifiedAt ?? 0, subscriptionRenewsAt ?? 0]), GRACE_DAY_COUNT);
+function isWithinGracePeriod(entitlement: Entitlement, now: Date): boolean {
+  const { lastVerifiedAt, subscriptionRenewsAt, firstUnlistedAt } = entitlement;
+  const startDate = getLatestDate([lastVerifiedAt ?? 0, subscriptionRenewsAt ?? 0, firstUnlistedAt ?? 0]);
+  return now <= addDays(startDate, GRACE_DAY_COUNT);
 }
 
 export function getAccess(entitlement: Entitlement, now: Date = new Date()): Access {
@@ -50,6 +56,10 @@ export function getAccess(entitlement: Entitlement, now: Date = new Date()): Acc
 
 export function isPlaybackAllowed(access: Access): boolean {
   return access !== 'expired' && access !== 'unverified';
+}
+
+export function getTrialRemainingSeconds({ trialUsedSec }: Entitlement): number {
+  return TRIAL_SECONDS - trialUsedSec;
 }
 
 export function createUnpaidEntitlement(usedSeconds: number): Entitlement {
@@ -66,9 +76,14 @@ export function applyStoreEntitlement(current: Entitlement, report: StoreEntitle
       state: report.state,
       subscriptionRenewsAt: report.renewsAt,
       lastVerifiedAt: now.toISOString(),
+      firstUnlistedAt: null,
     };
   }
   // A store with a cleared cache also lists no purchase, so only a refund ends access before the grace period does.
-  const keepsAccess = isPaidState(current.state) && report.state !== 'revoked' && isWithinGracePeriod(current, now);
-  return keepsAccess ? current : createUnpaidEntitlement(trialUsedSec);
+  if (!isPaidState(current.state) || report.state === 'revoked') return createUnpaidEntitlement(trialUsedSec);
+  // Lifetime does not lapse, so time without a launch must not use up its grace period.
+  if (current.state === 'lifetime' && current.firstUnlistedAt === null) {
+    return { ...current, firstUnlistedAt: now.toISOString() };
+  }
+  return isWithinGracePeriod(current, now) ? current : createUnpaidEntitlement(trialUsedSec);
 }

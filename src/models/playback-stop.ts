@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { timestampSchema } from './field-schemas';
 
 const STOP_CAUSES = [
   'timerEnded',
@@ -13,7 +14,7 @@ export type StopCause = (typeof STOP_CAUSES)[number];
 /** When and why playback stopped without the user pausing it. */
 export const playbackStopSchema = v.object({
   cause: v.picklist(STOP_CAUSES),
-  stoppedAt: v.pipe(v.string(), v.isoTimestamp()),
+  stoppedAt: timestampSchema,
 });
 export type PlaybackStop = v.InferOutput<typeof playbackStopSchema>;
 

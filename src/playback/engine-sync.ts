@@ -1,5 +1,6 @@
 import type { Mix } from '@/models/mix';
 import type { Engine } from '@/services/engine/engine';
+import { captureResult } from '@/utils/result';
 import { isHeadphoneRoute } from './audio-routes';
 import type { PlaybackContext } from './playback-context';
 
@@ -34,5 +35,10 @@ export function syncEngine({ engine, system, stores }: PlaybackContext): void {
   });
   engine.addListener('headTrackingAvailable', (isHeadTrackingAvailable) => {
     stores.playback.setState({ isHeadTrackingAvailable });
+  });
+  system.onForegroundChange((isForeground) => {
+    // iOS suspends a paused app, which can then miss a route change.
+    const isPaused = stores.playback.getState().status === 'paused';
+    if (isForeground && isPaused) void captureResult(() => engine.refreshDeviceState());
   });
 }

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { TRACKING_EARBUDS, WIRED_HEADPHONES } from '../../test/fakes/audio-routes';
-import { startHostRuntime, startPlayingRuntime } from '../../test/support/start-host-runtime';
+import { flushCommands, startHostRuntime, startPlayingRuntime } from '../../test/support/start-host-runtime';
 import { restartRuntime } from '../../test/support/start-runtime';
 
 function getMode(app) {
@@ -19,6 +19,16 @@ it.each([
   const app = await startHostRuntime({ route: { kind: 'ambiguous', name } });
 
   expect(getMode(app)).toBe(expectedMode);
+});
+
+it('follows a route that changed without an event while the app was suspended', async () => {
+  const app = await startHostRuntime();
+  app.services.system.setForeground(false);
+  app.host.device.setState({ route: WIRED_HEADPHONES });
+  app.services.system.setForeground(true);
+  await flushCommands();
+
+  expect(getMode(app)).toBe('spatial');
 });
 
 it('follows the route again when Automatic is switched on', async () => {

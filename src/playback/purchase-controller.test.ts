@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { TRIAL_SECONDS } from '@/models/entitlement';
 import { PRODUCT_IDS } from '@/services/billing/billing';
@@ -67,4 +68,17 @@ test('Lifetime survives a launch years later with the store unreachable', async 
   runtime = await restartRuntime(runtime, { billing });
   await vi.runAllTimersAsync();
   expect(getEntitlement().state).toBe('lifetime');
+});
+
+test('a subscriber who uses only the lock screen for two weeks can still play', async () => {
+  const { billing, engine, system } = runtime.services;
+  billing.changeEntitlement('subscribed');
+  system.setForeground(false);
+  for (let dayIndex = 0; dayIndex < 14; dayIndex++) {
+    engine.stopWithReason('remotePause');
+    await vi.advanceTimersByTimeAsync(millisecondsInDay);
+    engine.emitEvent('remotePlay');
+    await vi.runAllTimersAsync();
+  }
+  expect(engine.isRunning).toBe(true);
 });

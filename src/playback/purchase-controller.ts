@@ -13,7 +13,7 @@ export type RestoreOutcome = 'success' | 'nothingToRestore' | 'error';
 
 /** Connects the store's billing to the entitlement. An error never changes the entitlement. */
 export interface PurchaseController {
-  /** Call once, after the stores are loaded. Verifies now, on every return to the foreground and on store events. */
+  /** Call once, after the stores are loaded. Verifies the entitlement now and whenever it may have changed. */
   connectBilling(): void;
   loadProducts(): Promise<Result<Product[]>>;
   purchaseProduct(productId: ProductId): Promise<PurchaseOutcome>;
@@ -27,7 +27,7 @@ function runQuery<Value>(query: () => Promise<Value>): Promise<Result<Value>> {
   return captureResult(() => applyTimeout(query(), STORE_TIMEOUT_MS));
 }
 
-export function createPurchaseController({ billing, system }: Services, stores: Stores): PurchaseController {
+export function createPurchaseController({ billing, engine, system }: Services, stores: Stores): PurchaseController {
   const { applyStoreReport, loadSupportId } = stores.entitlement.getState();
 
   async function verifyEntitlement(): Promise<'success' | 'error'> {
@@ -53,6 +53,8 @@ export function createPurchaseController({ billing, system }: Services, stores: 
       system.onForegroundChange((isForeground) => {
         if (isForeground) void verifyEntitlement();
       });
+      // A subscriber who plays only from the system controls would otherwise exceed the grace period.
+      engine.addListener('remotePlay', verifyEntitlement);
       void verifyEntitlement();
     },
 

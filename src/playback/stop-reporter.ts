@@ -1,5 +1,5 @@
 import { createPlaybackStop, type PlaybackStop } from '@/models/playback-stop';
-import type { Toast } from '@/stores/toast-store';
+import { isPlaybackIntended } from '@/stores/playback-store';
 import { createFormatter } from '@/utils/formatter';
 import { describeStop } from '@/utils/playback-labels';
 import type { PlaybackContext } from './playback-context';
@@ -9,23 +9,20 @@ const HEARTBEAT_INTERVAL_TICKS = 60;
 /** Tells the user when and why playback stopped, also when the process ended before they saw the message. */
 export function reportStops({ engine, system, stores, i18n }: PlaybackContext): void {
   const store = stores.playback;
-  let stopToast: Toast | null = null;
+  let dismissReport: (() => void) | undefined;
   let tickCount = 0;
 
   /** A toast's timeout runs only in the foreground, so one shown at night is still there in the morning. */
-  function showStop(stop: PlaybackStop | null): void {
-    const { toast, showToast, dismissToast } = stores.toast.getState();
-    if (stop) {
-      stopToast = describeStop(stop, i18n.t, createFormatter(i18n.language, i18n.t, system.uses24HourClock()));
-      showToast(stopToast);
-    } else if (toast === stopToast) dismissToast();
+  function showReport(stop: PlaybackStop): void {
+    const formatter = createFormatter(i18n.language, i18n.t, system.uses24HourClock());
+    dismissReport = stores.toast.getState().showToast(describeStop(stop, i18n.t, formatter));
   }
 
   function getUnreportedStop(): PlaybackStop | null {
     const { status, lastStop } = store.getState();
     if (lastStop) return system.isForeground() ? null : lastStop;
     // A killed process cannot record its end, so the record is written in advance.
-    return status === 'paused' || status === 'stopping' ? null : createPlaybackStop('appClosed');
+    return isPlaybackIntended(status) ? createPlaybackStop('appClosed') : null;
   }
 
   function saveUnreportedStop(): void {
@@ -34,7 +31,8 @@ export function reportStops({ engine, system, stores, i18n }: PlaybackContext): 
 
   store.subscribe((state, previous) => {
     const hasStopChanged = state.lastStop !== previous.lastStop;
-    if (hasStopChanged) showStop(state.lastStop);
+    if (!state.lastStop) dismissReport?.();
+    else if (hasStopChanged) showReport(state.lastStop);
     if (hasStopChanged || state.status !== previous.status) saveUnreportedStop();
   });
   system.onForegroundChange((isForeground) => {

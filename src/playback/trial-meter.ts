@@ -1,43 +1,20 @@
-import { getAccess, isPlaybackAllowed, TRIAL_SECONDS } from '@/models/entitlement';
-import { getRemainingSeconds } from '@/models/sleep-timer';
-import { createFormatter } from '@/utils/formatter';
+import { getAccess, getTrialRemainingSeconds, isPlaybackAllowed } from '@/models/entitlement';
 import type { PlaybackContext } from './playback-context';
 import type { Transport } from './transport';
 
 /** The most listening time that a killed process can leave uncounted. */
 const SAVE_INTERVAL_SECONDS = 10;
-const NIGHT_SECONDS = 10 * 3600;
 
 /** Counts audible output against the trial, ends playback when the trial ends, and blocks it without an entitlement. */
-export function startTrialMeter({ engine, system, stores, i18n }: PlaybackContext, transport: Transport): void {
+export function startTrialMeter({ engine, stores }: PlaybackContext, transport: Transport): void {
   const { entitlement } = stores;
+  const { addTrialSeconds, requestUnlock } = entitlement.getState();
   let unsavedSeconds = 0;
-
-  function getTrialRemainingSeconds(): number {
-    return TRIAL_SECONDS - entitlement.getState().trialUsedSec;
-  }
-
-  function requestUnlock(): void {
-    entitlement.setState({ isUnlockRequested: true });
-  }
 
   function saveSeconds(): void {
     const wholeSeconds = Math.floor(unsavedSeconds);
     unsavedSeconds -= wholeSeconds;
-    entitlement.getState().addTrialSeconds(wholeSeconds);
-  }
-
-  function announceTrialEnd(): void {
-    const remainingSeconds = getTrialRemainingSeconds();
-    const { timer } = stores.playback.getState();
-    const plannedSeconds = timer ? getRemainingSeconds(timer, Date.now()) : NIGHT_SECONDS;
-    if (entitlement.getState().state !== 'trial' || remainingSeconds >= plannedSeconds) return;
-    const { formatClockTime } = createFormatter(i18n.language, i18n.t, system.uses24HourClock());
-    stores.toast.getState().showToast({
-      message: i18n.t('trial.stopsAt', { time: formatClockTime(Date.now() + remainingSeconds * 1000) }),
-      detail: i18n.t('trial.stopsAtDetail'),
-      action: { label: i18n.t('trial.unlockAction'), onPress: requestUnlock },
-    });
+    addTrialSeconds(wholeSeconds);
   }
 
   transport.setGate({ canPlay: () => isPlaybackAllowed(getAccess(entitlement.getState())), onBlocked: requestUnlock });
@@ -45,13 +22,12 @@ export function startTrialMeter({ engine, system, stores, i18n }: PlaybackContex
   engine.addListener('outputCounted', (addedSeconds) => {
     if (entitlement.getState().state !== 'trial') return;
     unsavedSeconds += addedSeconds;
-    if (unsavedSeconds >= Math.min(SAVE_INTERVAL_SECONDS, getTrialRemainingSeconds())) saveSeconds();
+    const remainingSeconds = getTrialRemainingSeconds(entitlement.getState());
+    if (unsavedSeconds >= Math.min(SAVE_INTERVAL_SECONDS, remainingSeconds)) saveSeconds();
   });
 
   stores.playback.subscribe(({ status }, previous) => {
-    if (status === previous.status) return;
-    saveSeconds();
-    if (status === 'starting' && previous.status === 'paused') announceTrialEnd();
+    if (status !== previous.status) saveSeconds();
   });
 
   entitlement.subscribe(({ state }, previous) => {

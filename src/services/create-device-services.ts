@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setIsAudioActiveAsync } from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
+import { I18nManager } from 'react-native';
 import { captureResult } from '@/utils/result';
 import { nativeAudioHost } from '../../modules/audio-engine';
 import { RoutePicker } from '../../modules/audio-engine/route-picker';
@@ -19,6 +20,8 @@ export function createDeviceServices(): Services {
   // Otherwise expo-audio activates the iOS audio session after every interruption, which silences other apps.
   // The call deactivates the session, so it must precede any playback.
   void captureResult(() => setIsAudioActiveAsync(false));
+  // Safe-area insets are physical, so left and right must not swap on a right-to-left device.
+  I18nManager.swapLeftAndRightInRTL(false);
 
   return {
     engine: createHostEngine(nativeAudioHost),

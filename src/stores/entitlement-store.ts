@@ -25,6 +25,7 @@ export interface EntitlementState extends Entitlement {
   loadSupportId(): Promise<void>;
   addTrialSeconds(seconds: number): void;
   applyStoreReport(report: StoreEntitlement): void;
+  requestUnlock(): void;
 }
 
 export function createEntitlementStore(
@@ -64,6 +65,8 @@ export function createEntitlementStore(
         applyStoreReport(report) {
           set({ ...applyStoreEntitlement(get(), report, new Date()), isPurchasePending: report.state === 'pending' });
         },
+
+        requestUnlock: () => set({ isUnlockRequested: true }),
       }),
       createPersistOptions<EntitlementState>('entitlement', entitlementSchema, storage),
     ),

@@ -17,6 +17,11 @@ export type PlaybackStatus =
   /** Silent until the next retry after a failure. */
   | 'recovering';
 
+/** Whether sound plays, or will resume without the user. */
+export function isPlaybackIntended(status: PlaybackStatus): boolean {
+  return status !== 'paused' && status !== 'stopping';
+}
+
 const persistedSchema = v.object({
   timerChoice: timerChoiceSchema,
   /** The stop to report at the next launch, should the process end now. */

@@ -10,15 +10,20 @@ export interface Toast {
 
 export interface ToastState {
   toast: Toast | null;
-  /** Replaces the visible toast. */
-  showToast(toast: Toast): void;
+  /** Replaces the visible toast. Returns a function that dismisses `toast` unless another has replaced it. */
+  showToast(toast: Toast): () => void;
   dismissToast(): void;
 }
 
 export function createToastStore(): StoreApi<ToastState> {
-  return createStore<ToastState>()((set) => ({
+  return createStore<ToastState>()((set, get) => ({
     toast: null,
-    showToast: (toast) => set({ toast }),
+    showToast(toast) {
+      set({ toast });
+      return () => {
+        if (get().toast === toast) set({ toast: null });
+      };
+    },
     dismissToast: () => set({ toast: null }),
   }));
 }

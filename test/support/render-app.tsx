@@ -9,8 +9,8 @@ const PHONE_SIZE = { width: 390, height: 844 };
 /** Renders the app's routes on `runtime`. Switches Jest to fake timers. */
 export function renderRuntime(runtime, initialUrl = '/', windowSize = PHONE_SIZE) {
   Dimensions.set({ window: { scale: 3, fontScale: 1, ...windowSize } });
-  const ProviderWrapper = ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>;
-  return renderRouter('./src/app', { initialUrl, wrapper: ProviderWrapper });
+  const wrapInProviders = ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>;
+  return renderRouter('./src/app', { initialUrl, wrapper: wrapInProviders });
 }
 
 /** Renders the app at `initialUrl` for a user who has seen the tour. `prepareState` receives the runtime first. */

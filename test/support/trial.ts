@@ -20,3 +20,9 @@ export function startOutput({ stores, playback }) {
     playback.startPlayback();
   });
 }
+
+export async function startPlayingTrial(usedSeconds) {
+  const runtime = await startTrialRuntime(usedSeconds);
+  await startOutput(runtime);
+  return runtime;
+}

@@ -63,6 +63,10 @@ describe('purchase', () => {
     expect((await billing.purchase(PRODUCT_IDS.lifetime, null)).state).toBe(expected);
   });
 
+  test('grants Lifetime to a subscriber when the following query lists only Monthly', async () => {
+    expect((await createBilling([MONTHLY]).purchase(PRODUCT_IDS.lifetime, null)).state).toBe('lifetime');
+  });
+
   test('grants a completed purchase when the following query fails', async () => {
     const billing = createBilling([], { getPurchases: rejectOffline });
     expect((await billing.purchase(PRODUCT_IDS.monthly, null)).state).toBe('subscribed');

@@ -1,4 +1,4 @@
-import { isPaidState, type StoreEntitlement } from '@/models/entitlement';
+import type { StoreEntitlement } from '@/models/entitlement';
 import { captureResult } from '@/utils/result';
 import { type Billing, getProductEntitlement, PRODUCT_IDS, type Product, type ProductId } from './billing';
 import type { StoreHost, StorePurchase } from './store-host';
@@ -44,9 +44,11 @@ export function createStoreBilling(host: StoreHost): Billing {
       if (outcome === 'cancelled') return { state: 'none', renewsAt: null };
       if (outcome === 'pending') return { state: 'pending', renewsAt: null };
       if (outcome === 'alreadyOwned') return queryEntitlement();
+      const purchasedEntitlement = getProductEntitlement(productId);
       // The user has paid, so a query that fails or lags must not withhold access.
       const query = await captureResult(queryEntitlement);
-      return query.ok && isPaidState(query.value.state) ? query.value : getProductEntitlement(productId);
+      const isConfirmed = query.ok && [purchasedEntitlement.state, 'lifetime'].includes(query.value.state);
+      return isConfirmed ? query.value : purchasedEntitlement;
     },
 
     async restore() {

@@ -5,12 +5,21 @@ import { AccessibilityInfo, Appearance, AppState } from 'react-native';
 import { captureResult } from '@/utils/result';
 import type { System } from './system';
 
+/** iOS reports `inactive` while the app is still visible behind a system dialog, such as a payment sheet. */
+function isForegroundState(state: typeof AppState.currentState): boolean {
+  return state !== 'background';
+}
+
 export const deviceSystem: System = {
-  // iOS reports `inactive` while the app is still visible behind a system dialog.
-  isForeground: () => AppState.currentState !== 'background',
+  isForeground: () => isForegroundState(AppState.currentState),
 
   onForegroundChange(listener) {
-    const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
+    let isForeground = isForegroundState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (isForegroundState(state) === isForeground) return;
+      isForeground = !isForeground;
+      listener(isForeground);
+    });
     return () => subscription.remove();
   },
 
@@ -28,7 +37,7 @@ export const deviceSystem: System = {
   },
 
   setAppearance(appearance, backgroundColor) {
-    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+    Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
     void captureResult(() => setBackgroundColorAsync(backgroundColor));
   },
 };
