@@ -4,8 +4,8 @@ import { PITCH_CLASSES } from '@/utils/music-labels';
 
 const WHITE_PITCH_CLASSES = [0, 2, 4, 5, 7, 9, 11];
 const KEY_GAP = 3;
-const BLACK_BREADTH_RATIO = 0.62;
-const MAX_BLACK_BREADTH_RATIO = 0.9;
+const BLACK_CROSS_SIZE_RATIO = 0.62;
+const MAX_BLACK_CROSS_SIZE_RATIO = 0.9;
 const BLACK_LENGTH_RATIO = 0.58;
 const MIN_TOUCH_TARGET = 44;
 /** Below this width, a keyboard that is taller than it is wide runs upward, so that its keys stay large. */
@@ -24,21 +24,21 @@ export function createKeyLayouts({ width, height }: Extent): KeyLayout[] {
   const isVertical = width < MIN_HORIZONTAL_WIDTH && height > width;
   const keySpacing = ((isVertical ? height : width) + KEY_GAP) / WHITE_PITCH_CLASSES.length;
   const whiteLength = isVertical ? width : height;
-  const blackBreadth = clampNumber(
+  const blackCrossSize = clampNumber(
     MIN_TOUCH_TARGET,
-    BLACK_BREADTH_RATIO * keySpacing,
-    MAX_BLACK_BREADTH_RATIO * keySpacing,
+    BLACK_CROSS_SIZE_RATIO * keySpacing,
+    MAX_BLACK_CROSS_SIZE_RATIO * keySpacing,
   );
 
   return PITCH_CLASSES.map((pitchClass) => {
     const isBlack = !WHITE_PITCH_CLASSES.includes(pitchClass);
     const whiteOffset = keySpacing * WHITE_PITCH_CLASSES.findIndex((whitePitchClass) => whitePitchClass >= pitchClass);
-    const offset = isBlack ? whiteOffset - (blackBreadth + KEY_GAP) / 2 : whiteOffset;
-    const breadth = isBlack ? blackBreadth : keySpacing - KEY_GAP;
+    const offset = isBlack ? whiteOffset - (blackCrossSize + KEY_GAP) / 2 : whiteOffset;
+    const crossSize = isBlack ? blackCrossSize : keySpacing - KEY_GAP;
     const length = isBlack ? BLACK_LENGTH_RATIO * whiteLength : whiteLength;
     const frame = isVertical
-      ? { left: 0, top: height - offset - breadth, width: length, height: breadth }
-      : { left: offset, top: 0, width: breadth, height: length };
+      ? { left: 0, top: height - offset - crossSize, width: length, height: crossSize }
+      : { left: offset, top: 0, width: crossSize, height: length };
     return { pitchClass, isBlack, frontEdge: isVertical ? 'right' : 'bottom', frame };
   });
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
+import { RadioPressable } from '@/components/ui/radio-pressable';
 import { useTheme } from '@/providers/theme-provider';
 import type { EngineActivity } from '@/services/engine/engine-activity';
 import { getNoteName } from '@/utils/music-labels';
@@ -28,10 +28,9 @@ export function PianoKey({ layout, isSelected, activity, onPress }: PianoKeyProp
   const frontClassName = clsx('flex-1 items-center justify-end', frontEdge === 'right' && 'flex-row');
 
   return (
-    <AppPressable
-      role="radio"
-      aria-label={noteName}
-      aria-checked={isSelected}
+    <RadioPressable
+      label={noteName}
+      isSelected={isSelected}
       className={clsx(
         'rounded-tile absolute overflow-hidden',
         isBlack ? 'border-card z-10 border-2' : 'border-border border',
@@ -56,6 +55,6 @@ export function PianoKey({ layout, isSelected, activity, onPress }: PianoKeyProp
           {noteName}
         </AppText>
       </View>
-    </AppPressable>
+    </RadioPressable>
   );
 }

@@ -12,11 +12,13 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { TABS, type TabBarProps } from './tabs';
 
 const COMPACT_SIDE_MARGIN = 4;
+const COMPACT_LABEL_STYLE = { fontSize: 10.5 };
 
 export function PhoneTabBar({ activeRouteName }: TabBarProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const sideMargin = useWindowLayout().isCompact ? COMPACT_SIDE_MARGIN : TAB_BAR_MARGIN;
+  const { isCompact } = useWindowLayout();
+  const sideMargin = isCompact ? COMPACT_SIDE_MARGIN : TAB_BAR_MARGIN;
 
   return (
     <GlassSurface
@@ -54,6 +56,7 @@ export function PhoneTabBar({ activeRouteName }: TabBarProps): ReactNode {
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.15}
               className="max-w-full min-w-9"
+              style={[isCompact && COMPACT_LABEL_STYLE]}
             >
               {t(tab.labelKey)}
             </AppText>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
-/** iOS ignores `minimumFontScale`, so a longer title gets a fixed smaller size and is truncated. */
-const MAX_FITTED_TITLE_LENGTH = 20;
+/** Window width per character. With less, the title has a fixed smaller size, since iOS ignores `minimumFontScale`. */
+const MIN_POINTS_PER_CHARACTER = 22;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -16,7 +17,8 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, titleAccessory, subtitle, actions }: ScreenHeaderProps): ReactNode {
-  const isFitted = title.length <= MAX_FITTED_TITLE_LENGTH;
+  const { width, height } = useWindowLayout();
+  const isFitted = title.length * MIN_POINTS_PER_CHARACTER <= Math.min(width, height);
 
   return (
     <View className="min-h-13 flex-row items-center gap-2">
@@ -37,7 +39,7 @@ export function ScreenHeader({ title, titleAccessory, subtitle, actions }: Scree
         </View>
         {typeof subtitle !== 'string' && subtitle}
         {typeof subtitle === 'string' && (
-          <AppText variant="description" tone="muted" numberOfLines={2}>
+          <AppText variant="description" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </AppText>
         )}

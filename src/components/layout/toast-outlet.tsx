@@ -6,6 +6,8 @@ import { Notice } from '@/components/ui/notice';
 import { useToastStore } from '@/hooks/use-stores';
 
 const FADE_MS = 180;
+/** Keeps a phone's header buttons and a tablet's tab bar uncovered. */
+const TOP_OFFSET = 72;
 
 /** Draws the current toast over its parent. Tapping the toast dismisses it. */
 export function ToastOutlet(): ReactNode {
@@ -22,7 +24,7 @@ export function ToastOutlet(): ReactNode {
     <View
       pointerEvents="box-none"
       className="absolute inset-0 items-center px-4"
-      style={{ paddingTop: insets.top + 8 }}
+      style={{ paddingTop: insets.top + TOP_OFFSET }}
     >
       {toast && (
         <Animated.View

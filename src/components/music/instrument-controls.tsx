@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { Divider } from '@/components/ui/divider';
+import { LabeledControl } from '@/components/ui/labeled-control';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useMixStore } from '@/hooks/use-stores';
 import { CHORDS, INTERVAL_SYSTEMS, MUSIC_VOICES } from '@/models/music-settings';
-import { LabeledControl } from './labeled-control';
 import { MusicSlider } from './music-slider';
 
 export function InstrumentControls(): ReactNode {

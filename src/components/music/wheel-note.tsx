@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { PitchLight } from '@/components/keys/pitch-light';
-import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
+import { RadioPressable } from '@/components/ui/radio-pressable';
 import type { EngineActivity } from '@/services/engine/engine-activity';
 import { getNoteName } from '@/utils/music-labels';
 import { getWheelPoint, NOTE_DIAMETER, NOTE_RING_RADIUS } from './wheel-geometry';
@@ -23,10 +23,9 @@ export function WheelNote({ pitchClass, isSelected, activity, onPress }: WheelNo
   const noteName = getNoteName(pitchClass, t);
 
   return (
-    <AppPressable
-      role="radio"
-      aria-label={noteName}
-      aria-checked={isSelected}
+    <RadioPressable
+      label={noteName}
+      isSelected={isSelected}
       className={clsx('rounded-pill absolute items-center justify-center', isSelected ? 'bg-primary' : 'bg-surface')}
       style={{ left: x - NOTE_DIAMETER / 2, top: y - NOTE_DIAMETER / 2, width: NOTE_DIAMETER, height: NOTE_DIAMETER }}
       onPress={onPress}
@@ -50,6 +49,6 @@ export function WheelNote({ pitchClass, isSelected, activity, onPress }: WheelNo
       >
         {noteName}
       </AppText>
-    </AppPressable>
+    </RadioPressable>
   );
 }

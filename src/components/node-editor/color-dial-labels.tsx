@@ -6,7 +6,7 @@ import { getDialPoint } from '@/utils/dial-geometry';
 import type { Circle } from '@/utils/geometry';
 import { NOISE_COLORS, type NoiseColorName } from '@/utils/node-appearance';
 
-const LABEL_WIDTH = 56;
+const LABEL_WIDTH = 76;
 const LABEL_HEIGHT = 44;
 /** The distance from the arc to a label's center. Text is wider than tall, so it needs more room beside the arc. */
 const LABEL_OFFSET_X = 42;

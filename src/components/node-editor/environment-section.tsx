@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
-import { ChipGroup } from '@/components/ui/chip-group';
 import { Section } from '@/components/ui/section';
+import { TileGroup } from '@/components/ui/tile-group';
 import { useNodeSetting } from '@/hooks/use-node-setting';
 import { ENVIRONMENTS } from '@/models/sound-node';
 import { ENVIRONMENT_ICONS } from '@/utils/node-appearance';
@@ -19,12 +19,12 @@ export function EnvironmentSection({ nodeId }: EnvironmentSectionProps): ReactNo
   const options = ENVIRONMENTS.map((value) => ({
     value,
     label: t(`environments.${value}`),
-    icon: value === 'none' ? undefined : ENVIRONMENT_ICONS[value],
+    icon: value === 'none' ? ('circle-off-outline' as const) : ENVIRONMENT_ICONS[value],
   }));
 
   return (
     <Section label={t('nodeEditor.environment')}>
-      <ChipGroup label={t('nodeEditor.environment')} options={options} value={environment} onChange={setEnvironment} />
+      <TileGroup label={t('nodeEditor.environment')} options={options} value={environment} onChange={setEnvironment} />
       {environment === 'none' && (
         <AppText variant="description" tone="muted">
           {t('nodeEditor.environmentHint')}

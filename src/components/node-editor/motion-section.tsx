@@ -2,17 +2,18 @@ import { MOTION_PERIOD_SECONDS_RANGE } from '@synth/ranges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
-import { ChipGroup } from '@/components/ui/chip-group';
 import type { IconName } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
 import { SliderRow } from '@/components/ui/slider-row';
+import { TileGroup } from '@/components/ui/tile-group';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNodeSetting } from '@/hooks/use-node-setting';
 import { MOTIONS, type Motion } from '@/models/sound-node';
 
-const MOTION_ICONS: Partial<Record<Motion, IconName>> = {
+const MOTION_ICONS: Record<Motion, IconName> = {
+  none: 'minus',
   breathe: 'sine-wave',
-  waves: 'wave',
+  waves: 'chart-bell-curve',
   drift: 'gesture',
   pulse: 'pulse',
   orbit: 'orbit',
@@ -31,7 +32,7 @@ export function MotionSection({ nodeId }: MotionSectionProps): ReactNode {
 
   return (
     <Section label={t('nodeEditor.motion')}>
-      <ChipGroup label={t('nodeEditor.motion')} options={options} value={motion} onChange={setMotion} />
+      <TileGroup label={t('nodeEditor.motion')} options={options} value={motion} onChange={setMotion} />
       <AppText variant="description" tone="muted">
         {t(`nodeEditor.motionHints.${motion}`)}
       </AppText>

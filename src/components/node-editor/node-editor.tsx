@@ -28,7 +28,7 @@ export function NodeEditor({ nodeId, onDelete }: NodeEditorProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   // A compact header has no room for a third button beside the name.
-  const { isCompact } = useWindowLayout();
+  const { isCompact, hasTwoColumns } = useWindowLayout();
   const { duplicateNode } = useNodeActions();
   const showToast = useToastStore((state) => state.showToast);
   const name = useMixStore((state) => getNodeName(getNodeSettings(state, nodeId), t));
@@ -41,6 +41,24 @@ export function NodeEditor({ nodeId, onDelete }: NodeEditorProps): ReactNode {
     router.setParams({ id: copyId });
     showToast({ message: t('nodeEditor.duplicated'), tone: 'success' });
   }
+
+  const shapeAndButtons = (
+    <>
+      <ShapeSection nodeId={nodeId} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button className="grow" icon="content-copy" label={t('nodeEditor.duplicate')} onPress={handleDuplicate} />
+        {isCompact && (
+          <Button
+            className="grow"
+            variant="danger"
+            icon="trash-can-outline"
+            label={t('common.delete')}
+            onPress={onDelete}
+          />
+        )}
+      </View>
+    </>
+  );
 
   return (
     <ScrollScreen
@@ -58,30 +76,14 @@ export function NodeEditor({ nodeId, onDelete }: NodeEditorProps): ReactNode {
         first={
           <>
             <NoiseSection nodeId={nodeId} />
-            <EnvironmentSection nodeId={nodeId} />
+            {hasTwoColumns && shapeAndButtons}
           </>
         }
         second={
           <>
+            <EnvironmentSection nodeId={nodeId} />
             <MotionSection nodeId={nodeId} />
-            <ShapeSection nodeId={nodeId} />
-            <View className="flex-row flex-wrap gap-2">
-              <Button
-                className="grow"
-                icon="content-copy"
-                label={t('nodeEditor.duplicate')}
-                onPress={handleDuplicate}
-              />
-              {isCompact && (
-                <Button
-                  className="grow"
-                  variant="danger"
-                  icon="trash-can-outline"
-                  label={t('common.delete')}
-                  onPress={onDelete}
-                />
-              )}
-            </View>
+            {!hasTwoColumns && shapeAndButtons}
           </>
         }
       />

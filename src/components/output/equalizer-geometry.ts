@@ -3,11 +3,11 @@ import { interpolateExponential, interpolateLinear } from '@synth/dsp/math';
 import { EQUALIZER_BAND_FREQUENCIES_HZ, getEqualizerResponseDb } from '@synth/output/equalizer-design';
 import { HIGH_CUT_HZ_RANGE, LOW_CUT_HZ_RANGE } from '@synth/ranges';
 import type { EqualizerSettings } from '@/models/equalizer-settings';
+import { HOST_SAMPLE_RATE } from '@/services/engine/audio-host';
 import type { Point } from '@/utils/geometry';
 
 export const GRAPH_HEIGHT = 168;
 export const POINTS_PER_DB = 5.5;
-const OUTPUT_SAMPLE_RATE = 48000;
 const RESPONSE_POINT_COUNT = 96;
 
 // The axis is logarithmic between neighboring bands, which stand at the centers of equal columns.
@@ -48,13 +48,7 @@ export function getGainY(gainDb: number): number {
 
 /** Returns the response of the synthesizer's own filters, cuts included, in graph coordinates. */
 export function getResponsePoints({ eqGainsDb, lowCutHz, highCutHz }: EqualizerSettings, width: number): Point[] {
-  const responseDb = getEqualizerResponseDb(
-    eqGainsDb,
-    lowCutHz,
-    highCutHz,
-    RESPONSE_FREQUENCIES_HZ,
-    OUTPUT_SAMPLE_RATE,
-  );
+  const responseDb = getEqualizerResponseDb(eqGainsDb, lowCutHz, highCutHz, RESPONSE_FREQUENCIES_HZ, HOST_SAMPLE_RATE);
   return RESPONSE_FREQUENCIES_HZ.map((frequencyHz, index) => ({
     x: getAxisFraction(frequencyHz) * width,
     y: getGainY(responseDb[index] ?? 0),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { Divider } from '@/components/ui/divider';
+import { LabeledControl } from '@/components/ui/labeled-control';
 import { Section } from '@/components/ui/section';
 import { SliderRow } from '@/components/ui/slider-row';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -39,12 +40,14 @@ export function EqualizerSection(): ReactNode {
         onChange={(value) => updateEqualizer({ highCutHz: value })}
       />
       <Divider />
-      <ChipGroup
-        label={t('equalizer.curves')}
-        options={EQUALIZER_CURVE_NAMES.map((name) => ({ value: name, label: t(`equalizer.curveNames.${name}`) }))}
-        value={EQUALIZER_CURVE_NAMES.find((name) => isSameEqualizer(EQUALIZER_CURVES[name], settings)) ?? null}
-        onChange={(name) => updateEqualizer(EQUALIZER_CURVES[name])}
-      />
+      <LabeledControl label={t('equalizer.curves')}>
+        <ChipGroup
+          label={t('equalizer.curves')}
+          options={EQUALIZER_CURVE_NAMES.map((name) => ({ value: name, label: t(`equalizer.curveNames.${name}`) }))}
+          value={EQUALIZER_CURVE_NAMES.find((name) => isSameEqualizer(EQUALIZER_CURVES[name], settings)) ?? null}
+          onChange={(name) => updateEqualizer(EQUALIZER_CURVES[name])}
+        />
+      </LabeledControl>
       <Button
         icon="restore"
         label={t('equalizer.reset')}

@@ -7,7 +7,7 @@ import type { NodeLayout } from '@/utils/pad/pad-layout';
 import { MergedBodyBand } from './merged-body-band';
 
 /** The distance at which a node's tint has faded out, relative to its radius. */
-const REACH_RATIO = 1.75;
+const FADE_RADIUS_RATIO = 1.75;
 /** Nested bands approximate the gradient of `GlassBody` along any outline. The last one is the rim. */
 const BANDS = [
   { width: 270, opacity: 0.05 },
@@ -29,16 +29,16 @@ interface MergedBodyProps {
  */
 export function MergedBody({ nodeLayout, tint, diameter }: MergedBodyProps): ReactNode {
   const gradientId = useId();
-  const margin = Math.round((diameter * (REACH_RATIO - 1)) / 2);
+  const margin = Math.round((diameter * (FADE_RADIUS_RATIO - 1)) / 2);
   const size = diameter + 2 * margin;
-  const reach = (OUTLINE_UNIT_RADIUS * size) / diameter;
+  const fadeRadius = (OUTLINE_UNIT_RADIUS * size) / diameter;
 
   return (
     <View className="absolute" style={{ left: -margin, top: -margin }}>
-      <Svg width={size} height={size} viewBox={[-reach, -reach, 2 * reach, 2 * reach].join(' ')}>
+      <Svg width={size} height={size} viewBox={[-fadeRadius, -fadeRadius, 2 * fadeRadius, 2 * fadeRadius].join(' ')}>
         <Defs>
-          <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" cx="0" cy="0" r={reach}>
-            <Stop offset={1 / REACH_RATIO} stopColor={tint} />
+          <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" cx="0" cy="0" r={fadeRadius}>
+            <Stop offset={1 / FADE_RADIUS_RATIO} stopColor={tint} />
             <Stop offset={1} stopColor={tint} stopOpacity={0} />
           </RadialGradient>
         </Defs>

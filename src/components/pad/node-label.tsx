@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
+import { getNodeShortName } from '@/components/glass/node-short-name';
 import { AppText } from '@/components/ui/app-text';
 import type { PadScene } from '@/hooks/use-pad-scene';
 import type { SoundNode } from '@/models/sound-node';
@@ -17,15 +18,18 @@ const MAX_FONT_SCALE = 1.3;
 
 interface NodeLabelProps {
   node: SoundNode;
+  /** Shows the full name, with the color and the motion under it. */
+  hasDetail: boolean;
   layout: PadScene['layout'];
   labelBoxes: DerivedValue<Record<string, LabelBox>>;
   onMeasure(nodeId: string, size: Extent): void;
 }
 
-export function NodeLabel({ node, layout, labelBoxes, onMeasure }: NodeLabelProps): ReactNode {
+export function NodeLabel({ node, hasDetail, layout, labelBoxes, onMeasure }: NodeLabelProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const nodeId = node.id;
+  const name = hasDetail ? getNodeName(node, t) : getNodeShortName(node, t);
   const detail = getNodeDetail(node, t);
   const textProps = {
     align: 'center',
@@ -58,10 +62,10 @@ export function NodeLabel({ node, layout, labelBoxes, onMeasure }: NodeLabelProp
 
   return (
     <Animated.View style={[FRAME_STYLE, positionStyle]} onLayout={handleLayout}>
-      <AppText variant="label" {...textProps}>
-        {getNodeName(node, t)}
+      <AppText variant={hasDetail ? 'label' : 'caption'} {...textProps}>
+        {name}
       </AppText>
-      {detail !== '' && (
+      {hasDetail && detail !== '' && (
         <AppText variant="caption" tone="muted" {...textProps}>
           {detail}
         </AppText>

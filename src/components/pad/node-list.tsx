@@ -25,22 +25,18 @@ export function NodeList(): ReactNode {
 
   return (
     <View className="flex-1">
-      <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="gap-2.5 py-3">
+      <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="grow gap-2.5 py-3">
         {isEmpty && (
           <EmptyState icon="chart-bubble" title={t('pad.listEmptyTitle')} description={t('pad.listEmptyHint')} />
         )}
         {nodeIds.map((nodeId) => (
           <NodeListRow key={nodeId} nodeId={nodeId} />
         ))}
-        <View className="flex-row items-center gap-2.5">
-          <Button className="flex-1" icon="plus" label={t('pad.add')} onPress={handleAdd} />
+        <Button icon="plus" label={t('pad.add')} onPress={handleAdd} />
+        {isEmpty && <StarterTiles />}
+        <View className="grow justify-end">
           <PadShortcuts />
         </View>
-        {isEmpty && (
-          <View className="pt-4">
-            <StarterTiles />
-          </View>
-        )}
       </ScrollView>
       <EdgeFade edge="top" height={HEADER_FADE_HEIGHT} />
       <EdgeFade edge="bottom" height={HEADER_FADE_HEIGHT} />

@@ -1,8 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { AppText } from '@/components/ui/app-text';
 import { openNodeEditor, useNodeActions } from '@/hooks/use-node-actions';
 import { usePadGesture } from '@/hooks/use-pad-gesture';
 import { usePadNodes } from '@/hooks/use-pad-nodes';
@@ -10,6 +8,7 @@ import { usePadScene } from '@/hooks/use-pad-scene';
 import { useRuntime } from '@/providers/runtime-context';
 import { playImpactHaptic } from '@/services/haptics';
 import type { PadMetrics, PadPosition } from '@/utils/pad/pad-metrics';
+import { AxisLegend } from './axis-legend';
 import { DotGrid } from './dot-grid';
 import { GlassNode } from './glass-node';
 import { NodeFace } from './node-face';
@@ -21,7 +20,6 @@ interface PadCanvasProps {
 }
 
 export function PadCanvas({ metrics }: PadCanvasProps): ReactNode {
-  const { t } = useTranslation();
   const { startGesture, finishGesture } = useRuntime().stores.mix.getState();
   const { addNode } = useNodeActions();
   const { nodes, poses, shapeNode } = usePadNodes();
@@ -59,15 +57,7 @@ export function PadCanvas({ metrics }: PadCanvasProps): ReactNode {
         {nodes.length > 0 && (
           <View aria-hidden pointerEvents="none" className="absolute inset-0">
             <DotGrid metrics={metrics} />
-            <AppText
-              variant="caption"
-              tone="muted"
-              align="center"
-              maxFontSizeMultiplier={1.3}
-              className="absolute top-1 w-full"
-            >
-              {t('pad.louder')}
-            </AppText>
+            <AxisLegend />
             {nodes.map(({ id, color }) => (
               <GlassNode
                 key={id}

@@ -13,15 +13,18 @@ import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useNodeActions } from '@/hooks/use-node-actions';
 import { useTheme } from '@/providers/theme-provider';
 import { clampToRange } from '@/utils/geometry';
-import { PadShortcuts } from './pad-shortcuts';
 
 const MIN_ORB_DIAMETER = 44;
 const MAX_ORB_DIAMETER = 112;
 /** The height that the text and the margins around the orb need. */
 const RESERVED_HEIGHT = 122;
 
+interface PadInvitationProps {
+  hasStarters: boolean;
+}
+
 /** Lies over the empty canvas, which receives every tap outside its buttons. */
-export function PadInvitation(): ReactNode {
+export function PadInvitation({ hasStarters }: PadInvitationProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { addNode } = useNodeActions();
@@ -62,12 +65,7 @@ export function PadInvitation(): ReactNode {
           </AppText>
         </View>
       </View>
-      <View pointerEvents="box-none" className="pt-7">
-        <StarterTiles />
-        <View className="absolute end-0 top-0">
-          <PadShortcuts />
-        </View>
-      </View>
+      {hasStarters && <StarterTiles />}
     </View>
   );
 }

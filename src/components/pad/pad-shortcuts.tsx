@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/icon-button';
 import { useMixStore } from '@/hooks/use-stores';
+import { PadShortcut } from './pad-shortcut';
 
 /** Opens the two full-screen views of the mix. Music has no node, so a button here shows that it is on. */
 export function PadShortcuts(): ReactNode {
@@ -11,26 +10,16 @@ export function PadShortcuts(): ReactNode {
   const isMusicOn = useMixStore((state) => state.mix.music.on);
 
   return (
-    <View className="rounded-pill bg-card flex-row">
-      <IconButton
-        variant="plain"
-        icon="weather-night"
-        label={t('pad.openPlayer')}
-        onPress={() => router.navigate('/player')}
-      />
-      <IconButton
-        variant="plain"
+    <View className="flex-row justify-center gap-1.5">
+      <PadShortcut icon="weather-night" label={t('pad.bedside')} spokenLabel={t('pad.openPlayer')} href="/player" />
+      <PadShortcut
         icon="waveform"
-        label={t('pad.openVisualizer')}
-        onPress={() => router.navigate('/visualizer')}
+        label={t('visualizer.title')}
+        spokenLabel={t('pad.openVisualizer')}
+        href="/visualizer"
       />
       {isMusicOn && (
-        <IconButton
-          variant="plain"
-          icon="music-note"
-          label={t('pad.openMusic')}
-          onPress={() => router.navigate('/music')}
-        />
+        <PadShortcut icon="music-note" label={t('tabs.music')} spokenLabel={t('pad.openMusic')} href="/music" />
       )}
     </View>
   );

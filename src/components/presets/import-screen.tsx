@@ -23,22 +23,22 @@ export function ImportScreen(): ReactNode {
   const result = useIncomingPresetFile(uri);
   const failure = result?.ok === false && describeImportFailure(result.error, t);
 
-  function leaveScreen(): void {
+  function dismissScreen(): void {
     router.dismissTo(isTourDone ? '/presets' : '/tour');
   }
 
   return (
     <ScrollScreen
       title={t('presetImport.title')}
-      actions={<IconButton label={t('common.close')} icon="close" onPress={leaveScreen} />}
+      actions={<IconButton label={t('common.close')} icon="close" onPress={dismissScreen} />}
     >
       <View className="max-w-form w-full self-center">
         {result === null && <EmptyState icon="file-music-outline" title={t('presetImport.reading')} />}
-        {result?.ok && <ImportPreview content={result.value} onImported={leaveScreen} />}
+        {result?.ok && <ImportPreview content={result.value} onImported={dismissScreen} />}
         {failure && (
           <Card>
             <EmptyState icon="file-alert-outline" title={failure.message} description={failure.detail} />
-            <Button label={t('common.done')} onPress={leaveScreen} />
+            <Button label={t('common.done')} onPress={dismissScreen} />
           </Card>
         )}
       </View>

@@ -13,6 +13,7 @@ import {
   type PresetEntry,
   type PresetSection,
 } from '@/utils/preset-entries';
+import type { PresetCategory } from './category-filter';
 import { PresetRow } from './preset-row';
 import { SavedPresetsStatus } from './saved-presets-status';
 
@@ -21,32 +22,34 @@ const INITIAL_ITEM_COUNT = 16;
 /** The height of the mounted rows, in screens. */
 const WINDOW_SIZE = 5;
 
-function splitIntoLines(entries: PresetEntry[], columnCount: number): PresetEntry[][] {
-  return Array.from({ length: Math.ceil(entries.length / columnCount) }, (_, lineIndex) =>
-    entries.slice(lineIndex * columnCount, (lineIndex + 1) * columnCount),
+function splitIntoRows(entries: PresetEntry[], columnCount: number): PresetEntry[][] {
+  return Array.from({ length: Math.ceil(entries.length / columnCount) }, (_, rowIndex) =>
+    entries.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
 }
 
 interface PresetListProps {
-  /** An empty query shows every preset. */
+  category: PresetCategory;
+  /** Unless empty, searches every category. */
   query: string;
   header: ReactElement;
   onOpenOptions(entry: PresetEntry): void;
 }
 
-export function PresetList({ query, header, onOpenOptions }: PresetListProps): ReactNode {
+export function PresetList({ category, query, header, onOpenOptions }: PresetListProps): ReactNode {
   const { t } = useTranslation();
   const scrollPadding = useScrollPadding();
   const columnCount = useWindowLayout().hasTwoColumns ? 2 : 1;
   const presets = usePresetsStore((state) => state.presets);
   const playPreset = usePlayPreset();
   const allSections = createPresetSections(presets, t);
-  const sections = query === '' ? allSections : filterPresetSections(allSections, query, t);
+  const categorySections = allSections.filter(({ key }) => category === 'all' || key === category);
+  const sections = query === '' ? categorySections : filterPresetSections(allSections, query, t);
 
   return (
     <SectionList<PresetEntry[], Pick<PresetSection, 'key'>>
-      sections={sections.map(({ key, entries }) => ({ key, data: splitIntoLines(entries, columnCount) }))}
-      keyExtractor={(line) => line[0]?.id ?? ''}
+      sections={sections.map(({ key, entries }) => ({ key, data: splitIntoRows(entries, columnCount) }))}
+      keyExtractor={(row) => row[0]?.id ?? ''}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState icon="magnify" title={t('presets.noMatches', { query })} description={t('presets.noMatchesHint')} />
@@ -57,14 +60,14 @@ export function PresetList({ query, header, onOpenOptions }: PresetListProps): R
           {section.key === 'yours' && <SavedPresetsStatus />}
         </View>
       )}
-      renderItem={({ item: line }) => (
+      renderItem={({ item: row }) => (
         <View className="flex-row gap-2 pt-2">
-          {line.map((entry) => (
+          {row.map((entry) => (
             <View key={entry.id} className="flex-1">
               <PresetRow entry={entry} onPlay={playPreset} onOpenOptions={onOpenOptions} />
             </View>
           ))}
-          {line.length < columnCount && <View className="flex-1" />}
+          {row.length < columnCount && <View className="flex-1" />}
         </View>
       )}
       initialNumToRender={INITIAL_ITEM_COUNT}

@@ -48,7 +48,7 @@ export function PresetRow({ entry, onPlay, onOpenOptions }: PresetRowProps): Rea
         <View className="flex-1">
           <AppText numberOfLines={2}>{entry.name}</AppText>
           <View className="flex-row gap-1">
-            <AppText variant="description" tone="muted" numberOfLines={1} className="shrink">
+            <AppText variant="description" tone="muted" numberOfLines={entry.savedPreset ? 1 : 2} className="shrink">
               {description}
             </AppText>
             {dateLabel !== undefined && (

@@ -15,14 +15,15 @@ interface PresetToolbarProps {
   query: string;
   onQueryChange(query: string): void;
   onSave(): void;
+  onImported(): void;
 }
 
-export function PresetToolbar({ query, onQueryChange, onSave }: PresetToolbarProps): ReactNode {
+export function PresetToolbar({ query, onQueryChange, onSave, onImported }: PresetToolbarProps): ReactNode {
   const { t } = useTranslation();
   const { importPickedFile } = usePresetFiles();
   const isLongList = usePresetsStore((state) => state.presets.length >= MIN_PRESET_COUNT_FOR_SEARCH);
   const clearQuery = (): void => onQueryChange('');
-  const [isImporting, runImport] = usePendingAction(clearQuery);
+  const [isImporting, runImport] = usePendingAction(onImported);
   const hasQuery = query !== '';
 
   return (

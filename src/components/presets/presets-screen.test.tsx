@@ -51,6 +51,20 @@ describe('the list', () => {
     expect(screen.getByRole('button', { name: /^Options for/ })).toHaveAccessibleName('Options for Mix 3');
   });
 
+  test('is filtered by a category', async () => {
+    await renderPresets();
+    await pressControl('radio', 'Babies');
+    expectText('Lullaby');
+    expect(screen.queryByText('Deep sleep')).toBeNull();
+  });
+
+  test('shows a mix that is saved while a category is selected', async () => {
+    await renderPresets(addFireNode);
+    await pressControl('radio', 'Babies');
+    await saveCurrentAs('Hearth');
+    expect(screen.getByRole('button', { name: 'Hearth' })).toBeOnTheScreen();
+  });
+
   test('says when a search finds nothing', async () => {
     await renderPresets((runtime) => addNumberedPresets(runtime, 6));
     await fireEvent.changeText(screen.getByLabelText('Search presets'), 'thunder');

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,8 +23,21 @@ export function StarterTiles(): ReactNode {
   const entries = FEATURED_STARTERS.map((starter) => createStarterEntry(starter, t));
 
   return (
-    <View className="gap-2">
-      <SectionLabel label={t('presets.startFrom')} />
+    <View>
+      <View className="flex-row items-end justify-between gap-2">
+        <View className="shrink pb-2">
+          <SectionLabel label={t('presets.startFrom')} />
+        </View>
+        <AppPressable
+          aria-label={t('pad.allPresets')}
+          className="min-h-11 justify-end px-1 pb-2"
+          onPress={() => router.navigate('/presets')}
+        >
+          <AppText variant="caption" tone="accent" maxFontSizeMultiplier={1.4}>
+            {t('pad.allPresets')}
+          </AppText>
+        </AppPressable>
+      </View>
       <View className="flex-row gap-2">
         {entries.map((entry) => (
           <AppPressable
@@ -34,7 +48,12 @@ export function StarterTiles(): ReactNode {
             onPress={() => playPreset(entry)}
           >
             <PresetThumbnail mix={entry.mix} size={isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE} />
-            <AppText variant="label" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <AppText
+              variant={isCompact ? 'caption' : 'label'}
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
               {entry.name}
             </AppText>
           </AppPressable>

@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppPressable } from '@/components/ui/app-pressable';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
+import { RadioPressable } from '@/components/ui/radio-pressable';
 import { RowText } from '@/components/ui/row-text';
 import { Sheet } from '@/components/ui/sheet';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/constants/languages';
@@ -43,11 +43,10 @@ export function LanguageRow(): ReactNode {
           {LANGUAGE_CHOICES.map((language) => {
             const isSelected = language === selectedLanguage;
             return (
-              <AppPressable
+              <RadioPressable
                 key={language}
-                role="radio"
-                aria-label={names[language]}
-                aria-checked={isSelected}
+                label={names[language]}
+                isSelected={isSelected}
                 className={clsx(
                   'rounded-tile min-h-12 flex-row items-center gap-3 px-3',
                   isSelected && 'bg-accent-soft',
@@ -56,7 +55,7 @@ export function LanguageRow(): ReactNode {
               >
                 <RowText label={names[language]} tone={isSelected ? 'accent' : 'text'} />
                 {isSelected && <Icon name="check" tone="accent" />}
-              </AppPressable>
+              </RadioPressable>
             );
           })}
         </View>

@@ -2,8 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
+import { RadioPressable } from '@/components/ui/radio-pressable';
 import { RowText } from '@/components/ui/row-text';
 import { usePrefsStore } from '@/hooks/use-stores';
 import type { Prefs } from '@/models/prefs';
@@ -27,10 +27,9 @@ export function ThemeTile({ themeId }: ThemeTileProps): ReactNode {
   const label = t(`settings.themes.${themeId}`);
 
   return (
-    <AppPressable
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
+    <RadioPressable
+      label={label}
+      isSelected={isSelected}
       className={clsx(
         'rounded-[20px] border p-1.5',
         isCustom ? 'w-full flex-row items-center gap-3' : 'w-[33.3%] gap-1.5',
@@ -49,6 +48,6 @@ export function ThemeTile({ themeId }: ThemeTileProps): ReactNode {
           {label}
         </AppText>
       )}
-    </AppPressable>
+    </RadioPressable>
   );
 }

@@ -7,11 +7,12 @@ import { useFormatter } from '@/hooks/use-formatter';
 const DURATIONS_MINUTES = [15, 30, 45, 60, 90, 120, 180, 240, 360, 480, 600, 720];
 
 interface DurationGridProps {
-  lastMinutes: number;
+  /** The duration that the current timer was started with. */
+  activeMinutes: number | null;
   onSelect(durationMinutes: number): void;
 }
 
-export function DurationGrid({ lastMinutes, onSelect }: DurationGridProps): ReactNode {
+export function DurationGrid({ activeMinutes, onSelect }: DurationGridProps): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useFormatter();
 
@@ -25,9 +26,9 @@ export function DurationGrid({ lastMinutes, onSelect }: DurationGridProps): Reac
       {DURATIONS_MINUTES.map((minutes) => (
         <Chip
           key={minutes}
-          aria-selected={minutes === lastMinutes}
+          aria-selected={minutes === activeMinutes}
           label={formatLabel(minutes)}
-          isSelected={minutes === lastMinutes}
+          isSelected={minutes === activeMinutes}
           className="grow basis-3/10"
           onPress={() => onSelect(minutes)}
         />

@@ -23,6 +23,20 @@ it('starts a timer with two taps from the Pad', async () => {
   expect(screen.getByRole('button', { name: 'Sleep timer, 12 h left' })).toBeOnTheScreen();
 });
 
+it('plays a paused mix when a timer starts', async () => {
+  const app = await openTimerSheet();
+  await act(() => app.stores.mix.getState().addNode());
+  await pressControl('button', '30 min');
+
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+it('marks no duration while no timer runs', async () => {
+  await openTimerSheet();
+
+  expect(screen.queryByRole('button', { selected: true })).toBeNull();
+});
+
 it('starts a timer that ends at a clock time', async () => {
   await openTimerSheet();
   await pressControl('radio', 'Play until');

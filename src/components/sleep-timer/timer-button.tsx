@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/chip';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTimerSeconds } from '@/hooks/use-timer-seconds';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { TimerSheet } from './timer-sheet';
 
 /** Shows the sleep timer's remaining minutes, and opens its sheet. */
 export function TimerButton(): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useWindowLayout();
   const remainingSeconds = useTimerSeconds(60);
   const duration = useFormatter().formatDuration(remainingSeconds);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -18,7 +20,7 @@ export function TimerButton(): ReactNode {
       <Chip
         label={hasTimer ? duration : t('sleepTimer.button')}
         aria-label={hasTimer ? t('sleepTimer.buttonWithTime', { duration }) : t('sleepTimer.title')}
-        icon="timer-sand"
+        icon={hasTimer && isCompact ? undefined : 'timer-sand'}
         isSelected={hasTimer}
         onPress={() => setIsSheetVisible(true)}
       />

@@ -4,25 +4,29 @@ import { Card } from '@/components/ui/card';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SliderRow } from '@/components/ui/slider-row';
 import { useFormatter } from '@/hooks/use-formatter';
-import { usePlaybackStore } from '@/hooks/use-stores';
+import { useMixStore, usePlaybackStore } from '@/hooks/use-stores';
+import { isMixEmpty } from '@/models/mix';
 import { FADE_MINUTES_RANGE, TIMER_KINDS, type TimerChoice } from '@/models/sleep-timer';
 import { useRuntime } from '@/providers/runtime-context';
 import { ClockTimePicker } from './clock-time-picker';
 import { DurationGrid } from './duration-grid';
 
 interface TimerFormProps {
+  hasTimer: boolean;
   onStarted(): void;
 }
 
-export function TimerForm({ onStarted }: TimerFormProps): ReactNode {
+export function TimerForm({ hasTimer, onStarted }: TimerFormProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { playback } = useRuntime();
   const choice = usePlaybackStore((state) => state.timerChoice);
+  const hasSound = useMixStore((state) => !isMixEmpty(state.mix));
   const [kind, setKind] = useState(choice.kind);
 
   function startTimer(changes: Partial<TimerChoice>): void {
     playback.startSleepTimer({ kind, ...changes });
+    if (hasSound) void playback.startPlayback();
     onStarted();
   }
 
@@ -37,7 +41,7 @@ export function TimerForm({ onStarted }: TimerFormProps): ReactNode {
         />
         {kind === 'duration' && (
           <DurationGrid
-            lastMinutes={choice.durationMinutes}
+            activeMinutes={hasTimer && choice.kind === 'duration' ? choice.durationMinutes : null}
             onSelect={(durationMinutes) => startTimer({ durationMinutes })}
           />
         )}

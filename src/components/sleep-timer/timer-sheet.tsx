@@ -16,7 +16,7 @@ export function TimerSheet({ isVisible, hasTimer, onClose }: TimerSheetProps): R
   return (
     <Sheet isVisible={isVisible} title={t('sleepTimer.title')} onClose={onClose}>
       {hasTimer && <ActiveTimerCard />}
-      <TimerForm onStarted={onClose} />
+      <TimerForm hasTimer={hasTimer} onStarted={onClose} />
     </Sheet>
   );
 }

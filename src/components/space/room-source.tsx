@@ -6,6 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 import { GlassOrb } from '@/components/glass/glass-orb';
+import { getNodeShortName } from '@/components/glass/node-short-name';
 import { AppText } from '@/components/ui/app-text';
 import { useSourceDrag } from '@/hooks/use-source-drag';
 import { useMixStore } from '@/hooks/use-stores';
@@ -37,11 +38,12 @@ export function RoomSource({ nodeId, roomRadius, activity }: RoomSourceProps): R
   const { colors } = useTheme();
   const mixStore = useRuntime().stores.mix;
   const [position, gesture] = useSourceDrag(nodeId, roomRadius, activity);
-  const { name, color, icon, isOrbiting, direction, distanceName } = useMixStore(
+  const { name, shortName, color, icon, isOrbiting, direction, distanceName } = useMixStore(
     useShallow((state) => {
       const node = getNodeSettings(state, nodeId);
       return {
         name: getNodeName(node, t),
+        shortName: getNodeShortName(node, t),
         color: node.color,
         icon: getNodeIcon(node),
         isOrbiting: node.motion === 'orbit',
@@ -109,7 +111,7 @@ export function RoomSource({ nodeId, roomRadius, activity }: RoomSourceProps): R
           style={{ top: ORB_DIAMETER + 2, left: (ORB_DIAMETER - LABEL_WIDTH) / 2, width: LABEL_WIDTH }}
         >
           <AppText variant="caption" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {name}
+            {shortName}
           </AppText>
         </View>
       </Animated.View>

@@ -17,7 +17,7 @@ export function Chip({ label, icon, isSelected = false, className, ...props }: C
     <AppPressable
       aria-label={label}
       className={clsx(
-        'rounded-card min-h-11 max-w-full min-w-11 flex-row items-center justify-center gap-1.5 border px-3.5 py-1',
+        'rounded-card min-h-11 max-w-full min-w-11 flex-row items-center justify-center gap-1.5 border px-3 py-1',
         isSelected ? 'border-accent bg-accent-soft' : 'border-border',
         className,
       )}

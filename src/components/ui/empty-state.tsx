@@ -25,7 +25,7 @@ export function EmptyState({ icon, title, description, children }: EmptyStatePro
           {description}
         </AppText>
       )}
-      {children}
+      {children && <View className="pt-2">{children}</View>}
     </View>
   );
 }

@@ -11,7 +11,14 @@ export function SectionLabel({ label }: SectionLabelProps): ReactNode {
 
   // textTransform follows the device's locale, which gives a Turkish "i" the wrong capital.
   return (
-    <AppText role="heading" aria-label={label} variant="overline" tone="muted" className="px-1">
+    <AppText
+      role="heading"
+      aria-label={label}
+      variant="overline"
+      tone="muted"
+      maxFontSizeMultiplier={1.6}
+      className="px-1"
+    >
       {label.toLocaleUpperCase(language)}
     </AppText>
   );

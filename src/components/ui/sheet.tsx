@@ -69,7 +69,13 @@ export function Sheet({ isVisible, title, onClose, footer, children }: SheetProp
                 onAccessibilityEscape={onClose}
               >
                 <View className="flex-row items-center gap-3 ps-5 pe-4 pt-4 pb-3">
-                  <AppText role="heading" variant="heading" numberOfLines={2} className="flex-1">
+                  <AppText
+                    role="heading"
+                    variant="heading"
+                    numberOfLines={3}
+                    maxFontSizeMultiplier={1.4}
+                    className="flex-1"
+                  >
                     {title}
                   </AppText>
                   <IconButton label={t('common.close')} icon="close" onPress={onClose} />

@@ -10,7 +10,7 @@ interface SliderRowProps extends SliderProps {
 /** A slider under its label and value. */
 export function SliderRow({ description, ...sliderProps }: SliderRowProps): ReactNode {
   return (
-    <View className="-mb-2">
+    <View className="-mb-2 pt-1">
       <View aria-hidden className="flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText className="shrink">{sliderProps.label}</AppText>
         <AppText variant="label" tone="accent">
@@ -22,7 +22,9 @@ export function SliderRow({ description, ...sliderProps }: SliderRowProps): Reac
           {description}
         </AppText>
       )}
-      <Slider {...sliderProps} />
+      <View className="-mt-1">
+        <Slider {...sliderProps} />
+      </View>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { clampNumber } from '@synth/dsp/math';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { I18nManager, Platform, View } from 'react-native';
 import { useLanguage } from '@/hooks/use-language';
 import { useRuntime } from '@/providers/runtime-context';
@@ -47,6 +47,9 @@ export function Slider({
   const stepIndex = Math.round((value - range.minimum) / step);
   // Feeding each change back during a drag makes the native thumb jitter.
   const [dragStartIndex, setDragStartIndex] = useState<number | null>(null);
+
+  // Unmounting during a drag must not leave its undo step open.
+  useEffect(() => mixStore.getState().finishGesture, [mixStore]);
 
   function selectStep(nextIndex: number): void {
     onChange(Number((range.minimum + clampNumber(Math.round(nextIndex), 0, stepCount) * step).toFixed(4)));

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
+import { RadioPressable } from '@/components/ui/radio-pressable';
 import { RowText } from '@/components/ui/row-text';
 import { getPlanName, type Product } from '@/services/billing/billing';
 
@@ -20,10 +20,9 @@ export function PlanOption({ product, isSelected, onSelect }: PlanOptionProps): 
   const description = t(`unlock.${plan}.description`);
 
   return (
-    <AppPressable
-      role="radio"
-      aria-label={`${name}, ${product.priceText}`}
-      aria-checked={isSelected}
+    <RadioPressable
+      label={`${name}, ${product.priceText}`}
+      isSelected={isSelected}
       accessibilityHint={description}
       className={clsx(
         'rounded-card flex-row items-center gap-3 border px-4 py-3.5',
@@ -36,6 +35,6 @@ export function PlanOption({ product, isSelected, onSelect }: PlanOptionProps): 
       <AppText variant="heading" tone={isSelected ? 'accent' : 'text'} maxFontSizeMultiplier={1.3}>
         {product.priceText}
       </AppText>
-    </AppPressable>
+    </RadioPressable>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ScreenHeader } from '@/components/layout/screen-header';
+import { NightScreen } from '@/components/layout/night-screen';
+import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { useContentInsets } from '@/hooks/use-content-insets';
 import { useKeepScreenOn } from '@/hooks/use-keep-screen-on';
@@ -18,21 +19,22 @@ export function VisualizerScreen(): ReactNode {
   useKeepScreenOn(usePlaybackStore((state) => state.isPlaying));
 
   return (
-    <View
-      className="bg-background flex-1"
-      style={{
-        paddingTop: insets.top,
-        paddingBottom: insets.bottom,
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-      }}
-    >
-      <ScreenHeader
-        title={source ? getSourceName(source, t) : t('visualizer.title')}
-        subtitle={description}
-        actions={<IconButton label={t('common.close')} icon="close" onPress={closeScreen} />}
-      />
-      <Visualizer />
-    </View>
+    <NightScreen>
+      <View
+        className="flex-row items-center gap-3 opacity-75"
+        style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+      >
+        <View className="flex-1">
+          <AppText role="heading" variant="heading" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {source ? getSourceName(source, t) : t('visualizer.title')}
+          </AppText>
+          <AppText variant="description" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {description}
+          </AppText>
+        </View>
+        <IconButton label={t('common.close')} icon="close" onPress={closeScreen} />
+      </View>
+      <Visualizer isDim />
+    </NightScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,8 +11,13 @@ import { useVisualizerSource } from '@/hooks/use-visualizer-source';
 import { useRuntime } from '@/providers/runtime-context';
 import { SpectrumRibbon } from './spectrum-ribbon';
 
+interface VisualizerProps {
+  /** Lowers the brightness of the source control. */
+  isDim?: boolean;
+}
+
 /** The spectrum, which toggles playback when tapped, above the choice of its source. */
-export function Visualizer(): ReactNode {
+export function Visualizer({ isDim = false }: VisualizerProps): ReactNode {
   const { t } = useTranslation();
   const { playback } = useRuntime();
   const source = useVisualizerSource();
@@ -36,11 +42,11 @@ export function Visualizer(): ReactNode {
             </View>
           )}
         </View>
-        <AppText variant="description" tone="muted" align="center">
+        <AppText variant="description" tone="muted" align="center" className="px-4">
           {source.usesMicrophone ? t('visualizer.listening') : tapHint}
         </AppText>
       </AppPressable>
-      <View className="w-full max-w-80 self-center">
+      <View className={clsx('w-full max-w-64 self-center', isDim && 'opacity-75')}>
         <SegmentedControl
           label={t('visualizer.source')}
           options={[

@@ -30,12 +30,15 @@ export async function capturePlayer(app) {
   await app.captureScreen('player-interrupted');
   await app.page.evaluate(() => lullglass.audioHost.endInterruption(true));
 
+  // Restarts fail during a call, so the controller waits for its next retry.
+  await app.page.evaluate(() => lullglass.audioHost.device.setState({ isInCall: true }));
+  await app.page.evaluate(() => lullglass.audioHost.stopWithReason('streamFailed'));
+  await app.captureScreen('player-recovering');
+  await app.page.evaluate(() => lullglass.audioHost.device.setState({ isInCall: false }));
+  await (await app.findControl('button', 'common.pause')).waitFor();
+
   await app.pressControl('button', 'player.lock');
   await app.captureScreen('player-locked');
-
-  await app.setStoreState('playback', { status: 'recovering' });
-  await app.captureScreen('player-recovering');
-  await app.setStoreState('playback', { status: 'playing' });
 }
 
 export async function captureVisualizer(app) {

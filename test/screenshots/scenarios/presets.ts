@@ -16,7 +16,11 @@ async function openIncomingFile(app, text) {
 
 export async function capturePresets(app) {
   await app.openScreen('/presets');
-  await app.capturePages('presets-starters');
+  await app.captureScreen('presets-empty');
+
+  await app.pressControl('radio', 'presets.categories.babies');
+  await app.captureScreen('presets-category');
+  await app.pressControl('radio', 'presets.categories.all');
 
   for (const [index, name] of SAVED_NAMES.entries()) await savePreset(app, name, STARTER_PRESETS[index].mix);
   await savePreset(app, 'Cabin in the rain', TYPICAL_MIX);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RowText } from '@/components/ui/row-text';
+import { RowText } from './row-text';
 
 interface LabeledControlProps {
   label: string;

@@ -11,12 +11,12 @@ const HOLD_MS = 1500;
 const RELEASE_MS = 150;
 const DIAMETER = 96;
 
-interface UnlockButtonProps {
+interface TouchLockButtonProps {
   onUnlock(): void;
 }
 
 /** Releases the touch lock after a hold, during which the button fills. A screen reader activates it directly. */
-export function UnlockButton({ onUnlock }: UnlockButtonProps): ReactNode {
+export function TouchLockButton({ onUnlock }: TouchLockButtonProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isHeld, setIsHeld] = useState(false);

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppPressable } from '@/components/ui/app-pressable';
+import { AppText } from '@/components/ui/app-text';
+import { Icon, type IconName } from '@/components/ui/icon';
+
+interface PadShortcutProps {
+  icon: IconName;
+  label: string;
+  /** Replaces `label` for screen readers. */
+  spokenLabel: string;
+  href: string;
+}
+
+export function PadShortcut({ icon, label, spokenLabel, href }: PadShortcutProps): ReactNode {
+  return (
+    <AppPressable aria-label={spokenLabel} className="h-11 shrink justify-end" onPress={() => router.navigate(href)}>
+      <View className="rounded-pill bg-card h-9 flex-row items-center gap-1 ps-2 pe-2.5">
+        <Icon name={icon} size={16} tone="accent" />
+        <AppText
+          variant="caption"
+          tone="muted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+          className="shrink"
+        >
+          {label}
+        </AppText>
+      </View>
+    </AppPressable>
+  );
+}
