@@ -29,7 +29,8 @@ export function usePlayPreset(): (entry: PresetEntry) => void {
   return (entry) => {
     const { source, isModified } = stores.mix.getState();
     if (source?.presetId !== entry.id || isModified) loadPreset(entry);
-    playback.applyPresetHeadTracking(entry.mix.space.headTracking);
+    // A starter states no preference, so it keeps the user's head tracking.
+    if (entry.savedPreset) playback.applyPresetHeadTracking(entry.mix.space.headTracking);
     void playback.startPlayback();
   };
 }

@@ -22,8 +22,10 @@ export function usePresetActions(): PresetActions {
 
   function getWorkingMix(): Mix {
     const { mix } = stores.mix.getState();
-    // The output mode holds the live value of head tracking.
-    return { ...mix, space: { ...mix.space, headTracking: stores.output.getState().mode === 'headTracked' } };
+    const headTracking = stores.output.getState().mode === 'headTracked';
+    // The output mode holds the live value, except that it cannot be head-tracked without suitable headphones.
+    if (!headTracking && !stores.playback.getState().isHeadTrackingAvailable) return mix;
+    return { ...mix, space: { ...mix.space, headTracking } };
   }
 
   function reportFailure(failure: PresetFailure): void {
