@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { timestampSchema } from './field-schemas';
 
 export const TRIAL_SECONDS = 86_400;
-/** The playback that a user without a sleep timer expects. */
+/** The assumed duration of playback without a sleep timer. */
 export const NIGHT_SECONDS = 10 * 3600;
 /** How long the last known purchase is trusted without confirmation from the store. */
 const GRACE_DAY_COUNT = 7;

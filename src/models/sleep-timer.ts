@@ -4,7 +4,7 @@ import { set as setDateValues } from 'date-fns/set';
 import * as v from 'valibot';
 
 export const MINUTES_PER_DAY = 24 * 60;
-export const TIMER_MINUTES_RANGE = { minimum: 15, maximum: 12 * 60 };
+const TIMER_MINUTES_RANGE = { minimum: 15, maximum: 12 * 60 };
 export const FADE_MINUTES_RANGE = { minimum: 1, maximum: 30 };
 export const TIMER_EXTENSION_SECONDS = 15 * 60;
 

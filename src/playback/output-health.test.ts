@@ -40,6 +40,12 @@ it('releases the host after the last retry', async () => {
 
   expect(app.startOutput).toHaveBeenCalledTimes(RETRY_DELAY_TICKS.length);
   expect(app.getDeviceState().isIntended).toBe(false);
+});
+
+it('reports the failure after the last retry', async () => {
+  const app = await startRecoveringRuntime();
+  await app.advanceSeconds(300);
+
   expect(app.getPlaybackState().lastStop.cause).toBe('audioFailed');
 });
 

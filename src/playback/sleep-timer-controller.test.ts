@@ -143,17 +143,26 @@ describe('a clock time', () => {
 });
 
 describe('after expiry', () => {
-  it('reports the end and removes the system controls', async () => {
+  async function startExpiredTimerRuntime() {
     const app = await startTimerRuntime(UNTIL_11_01_PM);
     await app.advanceSeconds(60);
+    return app;
+  }
+
+  it('reports the end', async () => {
+    const app = await startExpiredTimerRuntime();
 
     expect(app.getToast()).toEqual({ message: expect.stringMatching(/11:01\sPM/), detail: 'Your sleep timer ended.' });
+  });
+
+  it('removes the system controls', async () => {
+    const app = await startExpiredTimerRuntime();
+
     expect(app.getDeviceState().hasControls).toBe(false);
   });
 
   it('plays again at full level without a timer', async () => {
-    const app = await startTimerRuntime(UNTIL_11_01_PM);
-    await app.advanceSeconds(60);
+    const app = await startExpiredTimerRuntime();
     app.playback.startPlayback();
     await app.advanceSeconds(1);
 

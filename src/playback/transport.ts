@@ -79,7 +79,7 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
     gate?.onBlocked();
   }
 
-  function awaitInterruptionEnd(): void {
+  function enterInterruptedStatus(): void {
     setStatus('interrupted', createPlaybackStop('interrupted'));
   }
 
@@ -111,7 +111,7 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
 
   function handleFailure({ isRoutine } = { isRoutine: false }): void {
     health.recordFailure(isRoutine);
-    if (isInterruptionActive) awaitInterruptionEnd();
+    if (isInterruptionActive) enterInterruptedStatus();
     else continueRecovery();
   }
 
@@ -123,7 +123,7 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
   }
 
   function handleRefusedPlay(): void {
-    if (isInterruptionActive) awaitInterruptionEnd();
+    if (isInterruptionActive) enterInterruptedStatus();
     else stopOutput(null);
     showToast({ message: i18n.t('playback.startRefused'), detail: i18n.t('playback.startRefusedHint'), tone: 'error' });
   }
@@ -168,7 +168,7 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
     if (hasStatus('paused')) return;
     isInterruptionActive = true;
     if (hasStatus('starting')) concurrentStop = 'interrupted';
-    else awaitInterruptionEnd();
+    else enterInterruptedStatus();
   });
 
   engine.addListener('interruptionEnded', (shouldResume) => {

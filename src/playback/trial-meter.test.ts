@@ -1,6 +1,5 @@
-import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { TRIAL_SECONDS } from '@/models/entitlement';
-import { DEFAULT_TIMER_CHOICE } from '@/models/sleep-timer';
 import { startRuntime } from '../../test/support/start-runtime';
 import { startPlayingTrial, startTrialRuntime } from '../../test/support/trial';
 

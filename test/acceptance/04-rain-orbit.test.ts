@@ -2,6 +2,7 @@ import { expect, it, vi } from 'vitest';
 import { convertPowerToDb, measurePeak, measureRmsDb, measureWindowPowers } from '../../scripts/audio/statistics';
 import { SAMPLE_RATE } from '../../scripts/audio/stereo-audio';
 import { AUDIBLE_LEVEL_DB, flushCommands, startHostRuntime } from '../support/start-host-runtime';
+import { measureCrestFactorDb } from '../support/texture-statistics';
 
 const RAIN = { env: 'rain', noiseOn: false, azimuthDeg: 0 };
 const ORBITING_RAIN = { ...RAIN, motion: 'orbit', motionPeriodSec: 120 };
@@ -23,7 +24,7 @@ it('plays rain, whose drops give it a higher crest factor than noise has', async
   const { left } = await renderNode(RAIN, 10);
 
   expect(measureRmsDb(left)).toBeGreaterThan(AUDIBLE_LEVEL_DB);
-  expect(20 * Math.log10(measurePeak(left)) - measureRmsDb(left)).toBeGreaterThan(16);
+  expect(measureCrestFactorDb(left)).toBeGreaterThan(16);
 });
 
 it('contains no noise: the color does not change a single sample', async () => {

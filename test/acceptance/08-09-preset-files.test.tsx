@@ -17,21 +17,40 @@ async function importText(app, text) {
   await pressControl('button', 'Import');
 }
 
-test('check 8: a shared preset imports on a clean install and plays when tapped', async () => {
-  const sender = await renderApp('/presets', { prepareState: (runtime) => addPreset(runtime, 'Stream') });
-  await pressControl('button', 'Options for Stream');
-  await pressControl('button', 'Share as file');
-  const [{ fileName, json }] = sender.services.files.sharedFiles;
-  expect(fileName).toBe('Stream.noisepreset.json');
-  expect(JSON.parse(json)).toMatchObject({ format: 'noisepreset', version: 1, name: 'Stream' });
-  await screen.unmount();
+describe('check 8: a saved preset', () => {
+  async function shareStream() {
+    const { services } = await renderApp('/presets', { prepareState: (runtime) => addPreset(runtime, 'Stream') });
+    await pressControl('button', 'Options for Stream');
+    await pressControl('button', 'Share as file');
+    await screen.unmount();
+    return services.files.sharedFiles[0];
+  }
 
-  const receiver = await renderApp('/presets');
-  await importText(receiver, json);
-  expect(receiver.services.engine.isRunning).toBe(false);
-  await pressControl('button', 'Stream');
-  expect(receiver.services.engine.isRunning).toBe(true);
-  expect(receiver.stores.mix.getState().mix.nodes).toMatchObject([{ env: 'water' }, { motion: 'breathe' }]);
+  async function importSharedStream() {
+    const { json } = await shareStream();
+    const app = await renderApp('/presets');
+    await importText(app, json);
+    return app;
+  }
+
+  test('is shared as a JSON file', async () => {
+    const { fileName, json } = await shareStream();
+    expect(fileName).toBe('Stream.noisepreset.json');
+    expect(JSON.parse(json)).toMatchObject({ format: 'noisepreset', version: 1, name: 'Stream' });
+  });
+
+  test('imports on a clean install without playing', async () => {
+    const app = await importSharedStream();
+    expect(getPresetNames(app)).toEqual(['Stream']);
+    expect(app.services.engine.isRunning).toBe(false);
+  });
+
+  test('plays when tapped after the import', async () => {
+    const { engine } = (await importSharedStream()).services;
+    await pressControl('button', 'Stream');
+    expect(engine.isRunning).toBe(true);
+    expect([...engine.nodes.values()]).toMatchObject([{ env: 'water' }, { motion: 'breathe' }]);
+  });
 });
 
 test.each([

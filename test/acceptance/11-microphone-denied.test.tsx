@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../support/render-app';
+import { pressControl, renderApp } from '../support/render-app';
 
 function renderDeniedVisualizer() {
   return renderApp('/visualizer', {
@@ -21,4 +21,10 @@ test("a denied permission falls back to the engine's spectrum", async () => {
 test('a denied permission shows a notice', async () => {
   await renderDeniedVisualizer();
   expect(screen.getByText('Microphone access is off')).toBeOnTheScreen();
+});
+
+test('the notice opens the system settings', async () => {
+  const { services } = await renderDeniedVisualizer();
+  await pressControl('button', 'Settings');
+  expect(services.permissions.settingsOpenCount).toBe(1);
 });

@@ -20,7 +20,7 @@ export class FakeBilling implements Billing {
   private readonly events = new EventEmitter<{ change: [] }>();
 
   async getProducts(): Promise<Product[]> {
-    await this.contactStore();
+    await this.simulateRequest();
     return [
       { productId: PRODUCT_IDS.monthly, priceText: '$2.99' },
       { productId: PRODUCT_IDS.lifetime, priceText: '$29.99' },
@@ -28,7 +28,7 @@ export class FakeBilling implements Billing {
   }
 
   async purchase(productId: ProductId): Promise<StoreEntitlement> {
-    await this.contactStore();
+    await this.simulateRequest();
     if (this.outcome === 'cancelled') return { state: 'none', renewsAt: null };
     const renewsAt = productId === PRODUCT_IDS.monthly ? addMonths(new Date(), 1).toISOString() : null;
     this.entitlement =
@@ -43,7 +43,7 @@ export class FakeBilling implements Billing {
   }
 
   async currentEntitlements(): Promise<StoreEntitlement> {
-    await this.contactStore();
+    await this.simulateRequest();
     return this.entitlement;
   }
 
@@ -52,7 +52,7 @@ export class FakeBilling implements Billing {
   }
 
   async manageSubscription(): Promise<void> {
-    await this.contactStore();
+    await this.simulateRequest();
     this.managementOpenCount += 1;
   }
 
@@ -66,7 +66,7 @@ export class FakeBilling implements Billing {
     this.events.emitEvent('change');
   }
 
-  private async contactStore(): Promise<void> {
+  private async simulateRequest(): Promise<void> {
     if (this.outcome === 'error') throw new Error('The store is unreachable.');
     if (this.outcome === 'timeout') await new Promise(() => {});
   }

@@ -1,15 +1,15 @@
 import type { DeviceRotation, Orientation } from '@/services/orientation/orientation';
+import { EventEmitter } from '@/utils/event-emitter';
 
 export class FakeOrientation implements Orientation {
   isPortraitLocked = false;
   private deviceRotation: DeviceRotation = 'portrait';
   private interfaceRotation: DeviceRotation = 'portrait';
-  private readonly listeners = new Set<(rotation: DeviceRotation) => void>();
+  private readonly events = new EventEmitter<{ rotation: [rotation: DeviceRotation] }>();
 
   onRotation(listener: (rotation: DeviceRotation) => void): () => void {
-    this.listeners.add(listener);
     listener(this.interfaceRotation);
-    return () => this.listeners.delete(listener);
+    return this.events.addListener('rotation', listener);
   }
 
   setPortraitLocked(isLocked: boolean): void {
@@ -22,6 +22,6 @@ export class FakeOrientation implements Orientation {
     const interfaceRotation = this.isPortraitLocked ? 'portrait' : rotation;
     if (interfaceRotation === this.interfaceRotation) return;
     this.interfaceRotation = interfaceRotation;
-    for (const listener of this.listeners) listener(interfaceRotation);
+    this.events.emitEvent('rotation', interfaceRotation);
   }
 }

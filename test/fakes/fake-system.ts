@@ -1,5 +1,6 @@
 import type { Prefs } from '@/models/prefs';
 import type { System } from '@/services/system/system';
+import { EventEmitter } from '@/utils/event-emitter';
 
 export class FakeSystem implements System {
   languageTags = ['en-US'];
@@ -7,15 +8,14 @@ export class FakeSystem implements System {
   appearance: Prefs['appearance'] = 'system';
   backgroundColor = '';
   private isAppForeground = true;
-  private readonly foregroundListeners = new Set<(isForeground: boolean) => void>();
+  private readonly events = new EventEmitter<{ foregroundChange: [isForeground: boolean] }>();
 
   isForeground(): boolean {
     return this.isAppForeground;
   }
 
   onForegroundChange(listener: (isForeground: boolean) => void): () => void {
-    this.foregroundListeners.add(listener);
-    return () => this.foregroundListeners.delete(listener);
+    return this.events.addListener('foregroundChange', listener);
   }
 
   getLanguageTags(): string[] {
@@ -38,6 +38,6 @@ export class FakeSystem implements System {
 
   setForeground(isForeground: boolean): void {
     this.isAppForeground = isForeground;
-    for (const listener of this.foregroundListeners) listener(isForeground);
+    this.events.emitEvent('foregroundChange', isForeground);
   }
 }
