@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import { Platform, type ViewProps } from 'react-native';
 
 type AdjustableProps = Pick<
   ViewProps,
@@ -29,12 +29,14 @@ export function getAdjustableProps(
     { name: 'decrement', onAction: () => onStep(-1) },
     ...customActions,
   ];
+  // iOS sends `increment` and `decrement` unasked, and would show them in the rotor under those English names.
+  const listedActions = Platform.OS === 'ios' ? customActions : actions;
   return {
     accessible: true,
     accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuetext': valueText,
-    accessibilityActions: actions.map(({ onAction: _onAction, ...action }) => action),
+    accessibilityActions: listedActions.map(({ onAction: _onAction, ...action }) => action),
     onAccessibilityAction: (event) => actions.find(({ name }) => name === event.nativeEvent.actionName)?.onAction(),
   };
 }
