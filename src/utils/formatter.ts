@@ -1,4 +1,3 @@
-import { intlFormat } from 'date-fns/intlFormat';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
@@ -23,19 +22,23 @@ export interface Formatter {
   formatDay(date: Date | string): string;
 }
 
-// Constructing an Intl.NumberFormat is too slow to repeat on every frame of a drag.
-const numberFormatCache = new Map<string, Intl.NumberFormat>();
-
-function getNumberFormat(language: string, options: Intl.NumberFormatOptions): Intl.NumberFormat {
-  const cacheKey = JSON.stringify([language, options]);
-  const format = numberFormatCache.get(cacheKey) ?? new Intl.NumberFormat(language, options);
-  numberFormatCache.set(cacheKey, format);
-  return format;
+/** Returns a function that reuses each format. Constructing one is too slow for a drag frame or a list row. */
+function createFormatCache<Options, Format>(
+  FormatClass: new (language: string, options: Options) => Format,
+): (language: string, options: Options) => Format {
+  const formats = new Map<string, Format>();
+  return (language, options) => {
+    const cacheKey = JSON.stringify([language, options]);
+    const format = formats.get(cacheKey) ?? new FormatClass(language, options);
+    formats.set(cacheKey, format);
+    return format;
+  };
 }
 
-export function createFormatter(language: string, t: TFunction, uses24HourClock: boolean | null): Formatter {
-  const locale = { locale: language };
+const getNumberFormat = createFormatCache(Intl.NumberFormat);
+const getDateTimeFormat = createFormatCache(Intl.DateTimeFormat);
 
+export function createFormatter(language: string, t: TFunction, uses24HourClock: boolean | null): Formatter {
   function formatNumber(value: number, fractionDigitCount = 0): string {
     const options = { minimumFractionDigits: fractionDigitCount, maximumFractionDigits: fractionDigitCount };
     return getNumberFormat(language, options).format(value);
@@ -72,17 +75,14 @@ export function createFormatter(language: string, t: TFunction, uses24HourClock:
     formatClockTime(date) {
       const options: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
       if (uses24HourClock !== null) options.hourCycle = uses24HourClock ? 'h23' : 'h12';
-      return intlFormat(date, options, locale);
+      return getDateTimeFormat(language, options).format(date);
     },
 
     formatDay(date) {
       if (isToday(date)) return t('common.today');
       if (isYesterday(date)) return t('common.yesterday');
-      return intlFormat(
-        date,
-        { day: 'numeric', month: 'short', year: isThisYear(date) ? undefined : 'numeric' },
-        locale,
-      );
+      const year = isThisYear(date) ? undefined : 'numeric';
+      return getDateTimeFormat(language, { day: 'numeric', month: 'short', year }).format(new Date(date));
     },
   };
 }
