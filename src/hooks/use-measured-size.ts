@@ -1,14 +1,10 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Extent } from '@/utils/geometry';
 
 /** Returns a view's size, `null` before its first layout, and the `onLayout` handler that measures it. */
-export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {
-  const [size, setSize] = useState<Size | null>(null);
+export function useMeasuredSize(): [Extent | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Extent | null>(null);
 
   function handleLayout(event: LayoutChangeEvent): void {
     const { width, height } = event.nativeEvent.layout;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isMixEmpty } from '@/models/mix';
-import { describeMix, getSourceName } from '@/utils/mix-labels';
+import { getWorkingMixName } from '@/utils/mix-labels';
 import { describeStop } from '@/utils/playback-labels';
 import { useFormatter } from './use-formatter';
 import { useIsScreenVisible } from './use-is-screen-visible';
@@ -28,5 +28,5 @@ export function usePlayerMessage(): { message: string; detail?: string } {
   if (stopReport) return stopReport;
   if (isRecovering) return { message: t('player.recovering') };
   if (isMixEmpty(mix)) return { message: t('playback.emptyMix'), detail: t('playback.emptyMixHint') };
-  return { message: source ? getSourceName(source, t) : describeMix(mix, t) };
+  return { message: getWorkingMixName(mix, source, t) };
 }

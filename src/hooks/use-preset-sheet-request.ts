@@ -5,7 +5,7 @@ import { isMixEmpty } from '@/models/mix';
 import type { Preset } from '@/models/preset';
 import { createUniqueName, truncateName } from '@/models/preset-name';
 import { useRuntime } from '@/providers/runtime-context';
-import { describeMix, getSourceName } from '@/utils/mix-labels';
+import { getWorkingMixName } from '@/utils/mix-labels';
 import type { PresetEntry } from '@/utils/preset-entries';
 
 /** What the preset sheet shows. It is a snapshot, so the content does not change while the sheet closes. */
@@ -41,7 +41,7 @@ export function usePresetSheetRequest(): [PresetSheetRequest | null, (entry: Pre
 
     const { presets } = stores.presets.getState();
     const takenNames = presets.filter(({ id }) => id !== entry?.id).map(({ name }) => name);
-    const workingMixName = source ? getSourceName(source, t) : describeMix(mix, t);
+    const workingMixName = getWorkingMixName(mix, source, t);
     const initialName = createUniqueName(truncateName(entry?.name ?? workingMixName), takenNames);
     const canUpdate = isModified && (entry === null || entry.id === source?.presetId);
     const updatablePreset = canUpdate ? presets.find(({ id }) => id === source?.presetId) : undefined;

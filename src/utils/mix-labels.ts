@@ -23,3 +23,8 @@ export function getSourceName(source: MixSource, t: TFunction): string {
   const starter = findStarter(source.presetId);
   return starter ? t(`starters.${starter.id}`) : source.name;
 }
+
+/** Returns the name of the preset that `mix` came from, or else its sounds. */
+export function getWorkingMixName(mix: Mix, source: MixSource | null, t: TFunction): string {
+  return source ? getSourceName(source, t) : describeMix(mix, t);
+}

@@ -38,11 +38,11 @@ function adjustLightness(color: Colord, direction: number, isAccepted: (hex: str
   return color.lighten(direction).toHex();
 }
 
-/** Returns the nearest lightness of `color` that is readable on every ground, also over its own soft fill. */
+/** Returns the nearest lightness of `color` that is readable on every background, also over its own soft fill. */
 function ensureReadable(color: string, colors: BaseColors, scheme: ColorScheme): string {
   return adjustLightness(colord(color), scheme === 'dark' ? 1 : -1, (candidate) =>
-    [colors.background, colors.card, colors.surface].every((ground) => {
-      const fill = compositeColor(candidate, SOFT_FILL_ALPHA[scheme], ground);
+    [colors.background, colors.card, colors.surface].every((background) => {
+      const fill = compositeColor(candidate, SOFT_FILL_ALPHA[scheme], background);
       return colord(candidate).contrast(fill) >= MINIMUM_TEXT_CONTRAST;
     }),
   );

@@ -1,4 +1,4 @@
-import type { Point } from './geometry';
+import { clampToRange, type Point } from './geometry';
 
 /** Sources lie between these fractions of the room's radius: beside the listener at distance 0, at the wall at 1. */
 const NEAREST_RADIUS_FRACTION = 0.27;
@@ -30,6 +30,6 @@ export function getSourcePosition(offset: Point, roomRadius: number): SourcePosi
   const distance = (radiusFraction - NEAREST_RADIUS_FRACTION) / (FARTHEST_RADIUS_FRACTION - NEAREST_RADIUS_FRACTION);
   return {
     azimuthDeg: (Math.atan2(offset.x, -offset.y) * 180) / Math.PI,
-    distance: Math.min(1, Math.max(0, distance)),
+    distance: clampToRange(distance, 0, 1),
   };
 }

@@ -2,8 +2,8 @@ import { type Circle, clampToRange, type Extent, getDistance, type Point } from 
 import type { NodeCircle } from './pad-layout';
 
 const LABEL_GAP = 5;
-/** The room that the axis label takes at the top center of the canvas. */
-const AXIS_LABEL_SIZE = { width: 64, height: 22 };
+/** The axis legend spans the top edge of the canvas. */
+const LEGEND_HEIGHT = 22;
 /** The sides of a node to try, best first: below, above, beside, then diagonals that fit between those. */
 const SIDES = [
   { x: 0, y: 1 },
@@ -25,13 +25,13 @@ export interface LabelBox extends Point, Extent {}
 
 function getLabelBox(circle: Circle, side: Point, size: Extent, canvas: Extent): LabelBox {
   'worklet';
-  const reach = (circle.radius + LABEL_GAP) / Math.hypot(side.x, side.y);
+  const offset = (circle.radius + LABEL_GAP) / Math.hypot(side.x, side.y);
   const halfWidth = size.width / 2;
   const halfHeight = size.height / 2;
   return {
     ...size,
-    x: clampToRange(circle.x + side.x * (reach + halfWidth), halfWidth, canvas.width - halfWidth),
-    y: clampToRange(circle.y + side.y * (reach + halfHeight), halfHeight, canvas.height - halfHeight),
+    x: clampToRange(circle.x + side.x * (offset + halfWidth), halfWidth, canvas.width - halfWidth),
+    y: clampToRange(circle.y + side.y * (offset + halfHeight), halfHeight, canvas.height - halfHeight),
   };
 }
 
@@ -61,12 +61,12 @@ export function layOutLabels(
   canvas: Extent,
 ): Record<string, LabelBox> {
   'worklet';
-  const axisLabelBox = { ...AXIS_LABEL_SIZE, x: canvas.width / 2, y: AXIS_LABEL_SIZE.height / 2 };
+  const legendBox = { x: canvas.width / 2, y: LEGEND_HEIGHT / 2, width: canvas.width, height: LEGEND_HEIGHT };
   const boxes: Record<string, LabelBox> = {};
   for (const circle of circles) {
     const size = labelSizes[circle.id];
     if (!size) continue;
-    const earlierBoxes = [axisLabelBox, ...Object.values(boxes)];
+    const earlierBoxes = [legendBox, ...Object.values(boxes)];
     let bestCost = Number.POSITIVE_INFINITY;
     for (const side of SIDES) {
       const box = getLabelBox(circle, side, size, canvas);

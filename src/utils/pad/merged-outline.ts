@@ -26,10 +26,12 @@ function getClockwiseSweep(start: number, end: number): number {
 function getFilletSpread(from: Circle, to: Circle, filletRadius: number): number | null {
   'worklet';
   const distance = getDistance(from, to);
-  const fromReach = from.radius + filletRadius;
-  const toReach = to.radius + filletRadius;
-  if (distance >= fromReach + toReach - EPSILON) return null;
-  return Math.acos((fromReach ** 2 + distance ** 2 - toReach ** 2) / (2 * fromReach * distance));
+  const fromFilletDistance = from.radius + filletRadius;
+  const toFilletDistance = to.radius + filletRadius;
+  if (distance >= fromFilletDistance + toFilletDistance - EPSILON) return null;
+  return Math.acos(
+    (fromFilletDistance ** 2 + distance ** 2 - toFilletDistance ** 2) / (2 * fromFilletDistance * distance),
+  );
 }
 
 function areCirclesMerged(first: Circle, second: Circle, filletRadius: number): boolean {
