@@ -41,10 +41,8 @@ export function useNodeDynamics(poses: DerivedValue<NodePose[]>): NodeDynamicsSt
     const nextDynamics: DynamicsByNodeId = {};
     for (const pose of poses.get()) {
       const previous = dynamics.get()[pose.id] ?? createRestingDynamics(pose);
-      const nodeActivity = activity.get().nodes[pose.id];
-      nextDynamics[pose.id] = nodeActivity
-        ? advanceDynamics(previous, nodeActivity, pose.color, elapsedMs / 1000)
-        : previous;
+      const reading = activity.get().nodes[pose.id];
+      nextDynamics[pose.id] = reading ? advanceDynamics(previous, reading, pose.color, elapsedMs / 1000) : previous;
     }
     dynamics.set(nextDynamics);
   }, false);

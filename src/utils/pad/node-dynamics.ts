@@ -1,4 +1,3 @@
-import type { NodeActivity } from '@/services/engine/engine-activity';
 import { clampToRange, mixValues } from '../geometry';
 import type { NodePose } from './node-pose';
 
@@ -9,6 +8,14 @@ const BLACK_TREMBLE_HZ = 0.6;
 const VIOLET_TREMBLE_HZ = 6;
 /** The stretch of a 1 Hz tremble. A faster one is shallower, so that every color looks calm. */
 const TREMBLE_DEPTH = 0.016;
+
+/** What the engine reports about one node. */
+export interface NodeReading {
+  level: number;
+  azimuthDeg: number;
+  motionGain: number;
+  motionTilt: number;
+}
 
 /** The animated state of a sounding node. At rest every value except `azimuthDeg` is 0. */
 export interface NodeDynamics {
@@ -36,25 +43,25 @@ export function createRestingDynamics(pose: NodePose): NodeDynamics {
   return { pulse: 0, swell: 0, tiltOffset: 0, azimuthDeg: pose.azimuthDeg, tremblePhase: 0, stretch: 0 };
 }
 
-/** Moves `previous` toward `activity`, which updates less often than the display, and advances the tremble. */
+/** Moves `previous` toward `reading`, which updates less often than the display, and advances the tremble. */
 export function advanceDynamics(
   previous: NodeDynamics,
-  activity: NodeActivity,
+  reading: NodeReading,
   color: number,
   elapsedSeconds: number,
 ): NodeDynamics {
   'worklet';
   const fraction = 1 - Math.exp(-elapsedSeconds / SMOOTHING_SECONDS);
-  const turnDeg = activity.azimuthDeg - previous.azimuthDeg;
+  const turnDeg = reading.azimuthDeg - previous.azimuthDeg;
   const shortestTurnDeg = turnDeg - 360 * Math.round(turnDeg / 360);
   const trembleRateHz = getTrembleRateHz(color);
   const tremblePhase = (previous.tremblePhase + trembleRateHz * elapsedSeconds) % 1;
-  const pulse = mixValues(previous.pulse, clampToRange((activity.level - 1) / FULL_PULSE_DEVIATION, -1, 1), fraction);
+  const pulse = mixValues(previous.pulse, clampToRange((reading.level - 1) / FULL_PULSE_DEVIATION, -1, 1), fraction);
   const trembleDepth = (TREMBLE_DEPTH * Math.min(1, 1 + pulse)) / Math.sqrt(trembleRateHz);
   return {
     pulse,
-    swell: mixValues(previous.swell, clampToRange(Math.log2(activity.motionGain), -2, 1), fraction),
-    tiltOffset: mixValues(previous.tiltOffset, activity.motionTilt, fraction),
+    swell: mixValues(previous.swell, clampToRange(Math.log2(reading.motionGain), -2, 1), fraction),
+    tiltOffset: mixValues(previous.tiltOffset, reading.motionTilt, fraction),
     azimuthDeg: previous.azimuthDeg + shortestTurnDeg * fraction,
     tremblePhase,
     stretch: trembleDepth * Math.sin(2 * Math.PI * tremblePhase),
