@@ -3,6 +3,7 @@ import { timestampSchema } from './field-schemas';
 
 const STOP_CAUSES = [
   'timerEnded',
+  'trialEnded',
   'deviceDisconnected',
   'interrupted',
   'otherApp',

@@ -1,4 +1,4 @@
-import { describeMix, getSourceName } from '@/utils/mix-labels';
+import { describeMix, getWorkingMixName } from '@/utils/mix-labels';
 import type { PlaybackContext } from './playback-context';
 
 const APP_NAME = 'Lullglass';
@@ -9,9 +9,8 @@ export function syncNowPlaying({ engine, stores, i18n }: PlaybackContext): void 
 
   function applyText(): void {
     const { mix, source } = stores.mix.getState();
-    const description = describeMix(mix, i18n.t);
-    const title = source ? getSourceName(source, i18n.t) : description;
-    const subtitle = source ? description : APP_NAME;
+    const title = getWorkingMixName(mix, source, i18n.t);
+    const subtitle = source ? describeMix(mix, i18n.t) : APP_NAME;
     if (title === shownText.title && subtitle === shownText.subtitle) return;
     shownText = { title, subtitle };
     engine.setNowPlaying(title, subtitle);

@@ -46,6 +46,22 @@ test('the payment sheet has no timeout', async () => {
   expect(await outcome).toBe('success');
 });
 
+test("Restore's sign-in sheet has no timeout", async () => {
+  runtime.services.billing.signIn = () => resolveAfter(600_000);
+  const outcome = runtime.purchases.restorePurchases();
+  await vi.runAllTimersAsync();
+  expect(await outcome).toBe('nothingToRestore');
+});
+
+test('Restore finds a purchase that the store lists only after sign-in', async () => {
+  const { billing } = runtime.services;
+  billing.signIn = async () => {
+    billing.entitlement = LIFETIME_REPORT;
+  };
+  await runtime.purchases.restorePurchases();
+  expect(getEntitlement().state).toBe('lifetime');
+});
+
 test('a restore that answers after its timeout still unlocks', async () => {
   runtime.services.billing.restore = () => resolveAfter(20_000, LIFETIME_REPORT);
   void runtime.purchases.restorePurchases();

@@ -6,7 +6,7 @@ import type { Stores } from '@/stores/create-stores';
 import { captureResult, type Result } from '@/utils/result';
 import { applyTimeout } from '@/utils/timeout';
 
-/** Applies to queries. A payment sheet stays open for as long as the user needs. */
+/** Applies to queries. A payment or sign-in sheet stays open for as long as the user needs. */
 const STORE_TIMEOUT_MS = 15_000;
 
 export type RestoreOutcome = 'success' | 'nothingToRestore' | 'error';
@@ -71,6 +71,8 @@ export function createPurchaseController({ billing, engine, system }: Services, 
     },
 
     async restorePurchases() {
+      const signInResult = await captureResult(() => billing.signIn());
+      if (!signInResult.ok) return 'error';
       const result = await runQuery<RestoreOutcome>(async () => {
         const report = await billing.restore();
         if (!isPaidState(report.state)) return 'nothingToRestore';

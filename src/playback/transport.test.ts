@@ -189,7 +189,7 @@ describe('the gate', () => {
   it('lets fadeOutPlayback run for 3 s, then removes the system controls', async () => {
     const app = await startPlayingRuntime();
     closeGate(app);
-    app.playback.fadeOutPlayback();
+    app.playback.fadeOutPlayback('trialEnded');
     app.playback.startPlayback();
     await flushCommands();
 

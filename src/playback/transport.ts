@@ -22,9 +22,16 @@ export interface Transport {
   startPlayback(): void;
   pausePlayback(): void;
   togglePlayback(): void;
-  /** Fades out over `FINAL_FADE_SECONDS`, then removes the system controls. */
-  fadeOutPlayback(): void;
+  /** Fades out over `FINAL_FADE_SECONDS`, then removes the system controls and reports `cause`. */
+  fadeOutPlayback(cause: StopCause): void;
   setGate(gate: PlaybackGate): void;
+}
+
+/** What happens when a fade-out ends. */
+interface FadeOutOptions {
+  keepControls: boolean;
+  /** Absent when the stop needs no report. */
+  cause?: StopCause;
 }
 
 /** The state machine that decides every start and stop. docs/playback.md lists its behavior. */
@@ -38,7 +45,7 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
   let isInterruptionActive = false;
   /** A stop that arrived during the pending start. It may describe the previous stream or the new one. */
   let concurrentStop: OutputStopReason | null = null;
-  let keepsControlsAfterFade = true;
+  let fadeOutOptions: FadeOutOptions = { keepControls: true };
 
   function hasStatus(...statuses: PlaybackStatus[]): boolean {
     return statuses.includes(stores.playback.getState().status);
@@ -62,8 +69,8 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
     stopOutput(createPlaybackStop(cause), { keepControls: cause !== 'timerEnded' });
   }
 
-  function startFadeOut(fadeSeconds: number, { keepControls }: { keepControls: boolean }): void {
-    keepsControlsAfterFade = keepControls;
+  function startFadeOut(fadeSeconds: number, options: FadeOutOptions): void {
+    fadeOutOptions = options;
     if (hasStatus('playing')) {
       engine.startFadeOut(fadeSeconds);
       setStatus('stopping');
@@ -71,7 +78,8 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
   }
 
   function finishFadeOut(): void {
-    stopOutput(null, { keepControls: keepsControlsAfterFade });
+    const { keepControls, cause } = fadeOutOptions;
+    stopOutput(cause ? createPlaybackStop(cause) : null, { keepControls });
   }
 
   function blockPlayback(): void {
@@ -203,7 +211,7 @@ export function createTransport(context: PlaybackContext, sleepTimer: SleepTimer
     startPlayback,
     pausePlayback,
     togglePlayback: () => (hasStatus('starting', 'playing') ? pausePlayback() : startPlayback()),
-    fadeOutPlayback: () => startFadeOut(FINAL_FADE_SECONDS, { keepControls: false }),
+    fadeOutPlayback: (cause) => startFadeOut(FINAL_FADE_SECONDS, { keepControls: false, cause }),
     setGate(nextGate) {
       gate = nextGate;
     },

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { TRIAL_SECONDS } from '@/models/entitlement';
-import { startRuntime } from '../../test/support/start-runtime';
+import { restartRuntime, startRuntime } from '../../test/support/start-runtime';
 import { startPlayingTrial, startTrialRuntime } from '../../test/support/trial';
 
 const getUsedSeconds = ({ stores }) => stores.entitlement.getState().trialUsedSec;
@@ -42,4 +42,14 @@ test('after expiry, Play on the lock screen is blocked and requests Unlock', asy
   services.engine.emitEvent('remotePlay');
   expect(services.engine.isRunning).toBe(false);
   expect(stores.entitlement.getState().isUnlockRequested).toBe(true);
+});
+
+test('a trial that ended at night reports its time and cause at the next launch', async () => {
+  const runtime = await startPlayingTrial(TRIAL_SECONDS - 1);
+  runtime.services.system.setForeground(false);
+  runtime.services.engine.advanceSeconds(5);
+  expect((await restartRuntime(runtime)).stores.toast.getState().toast).toEqual({
+    message: expect.stringMatching(/^The sound stopped at 11:00\sPM$/),
+    detail: 'Your free listening ran out.',
+  });
 });

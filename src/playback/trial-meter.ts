@@ -32,7 +32,7 @@ export function startTrialMeter({ engine, stores }: PlaybackContext, transport: 
 
   entitlement.subscribe(({ state }, previous) => {
     if (state !== 'expired' || previous.state === 'expired' || !stores.playback.getState().isPlaying) return;
-    transport.fadeOutPlayback();
+    transport.fadeOutPlayback('trialEnded');
     requestUnlock();
   });
 }

@@ -9,7 +9,7 @@ import {
 } from '@/services/billing/billing';
 import { EventEmitter } from '@/utils/event-emitter';
 
-/** `error` rejects every call and `timeout` never answers. The others decide only a purchase. */
+/** `error` rejects every request and `timeout` never answers. The others decide only a purchase. */
 export const BILLING_OUTCOMES = ['success', 'cancelled', 'pending', 'error', 'timeout'] as const;
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
@@ -37,6 +37,8 @@ export class FakeBilling implements Billing {
         : { ...getProductEntitlement(productId), renewsAt };
     return this.entitlement;
   }
+
+  async signIn(): Promise<void> {}
 
   restore(): Promise<StoreEntitlement> {
     return this.currentEntitlements();

@@ -23,6 +23,8 @@ export interface Billing {
   getProducts(): Promise<Product[]>;
   /** Resolves to the state `none` when the user cancels. */
   purchase(productId: ProductId, supportId: string | null): Promise<StoreEntitlement>;
+  /** Precedes `restore`. On iOS it shows the App Store's sign-in sheet. */
+  signIn(): Promise<void>;
   restore(): Promise<StoreEntitlement>;
   currentEntitlements(): Promise<StoreEntitlement>;
   /** Reports renewals, refunds and late payments. Returns a function that unsubscribes. */

@@ -73,8 +73,9 @@ describe('purchase', () => {
   });
 });
 
-test('restore finds purchases that only a refresh delivers', async () => {
+test('restore finds purchases that only a sign-in delivers', async () => {
   const purchases = [];
   const billing = createBilling(purchases, { syncPurchases: async () => purchases.push(LIFETIME) });
+  await billing.signIn();
   expect((await billing.restore()).state).toBe('lifetime');
 });

@@ -51,11 +51,8 @@ export function createStoreBilling(host: StoreHost): Billing {
       return isConfirmed ? query.value : purchasedEntitlement;
     },
 
-    async restore() {
-      await host.syncPurchases();
-      return queryEntitlement();
-    },
-
+    signIn: () => host.syncPurchases(),
+    restore: queryEntitlement,
     currentEntitlements: queryEntitlement,
 
     onPurchasesChange(listener) {
