@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { type PanGesture, usePanGesture } from 'react-native-gesture-handler';
+import { GestureStateManager, type PanGesture, usePanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { useRuntime } from '@/providers/runtime-context';
@@ -32,7 +32,12 @@ export function useDialGesture(
   const gesture = usePanGesture({
     testID: 'dial-pan',
     // Activating on the first movement takes the touch before an enclosing scroll view can.
-    minDistance: 0,
+    minDistance: 1,
+    // A touch beside the arc belongs to the scroll view or to a color's name, which an active gesture would cancel.
+    onTouchesDown: ({ handlerTag, changedTouches: [touch] }) => {
+      'worklet';
+      if (touch && !isDragging.get() && !isPointOnDial(dial, touch)) GestureStateManager.fail(handlerTag);
+    },
     onBegin: (event) => {
       'worklet';
       if (!isPointOnDial(dial, event)) return;
