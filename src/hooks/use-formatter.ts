@@ -1,12 +1,6 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useRuntime } from '@/providers/runtime-context';
-import { createFormatter, type Formatter } from '@/utils/formatter';
-import { useLanguage } from './use-language';
+import { useLocale } from '@/providers/locale-provider';
+import type { Formatter } from '@/utils/formatter';
 
 export function useFormatter(): Formatter {
-  const { t } = useTranslation();
-  const { language } = useLanguage();
-  const { system } = useRuntime().services;
-  return useMemo(() => createFormatter(language, t, system.uses24HourClock()), [language, t, system]);
+  return useLocale().formatter;
 }

@@ -1,12 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { type Language, RIGHT_TO_LEFT_LANGUAGES } from '@/constants/languages';
+import { type Locale, useLocale } from '@/providers/locale-provider';
 
-interface LanguageState {
-  language: Language;
-  direction: 'ltr' | 'rtl';
-}
-
-export function useLanguage(): LanguageState {
-  const language = useTranslation().i18n.language as Language;
-  return { language, direction: RIGHT_TO_LEFT_LANGUAGES.includes(language) ? 'rtl' : 'ltr' };
+export function useLanguage(): Pick<Locale, 'language' | 'direction'> {
+  return useLocale();
 }

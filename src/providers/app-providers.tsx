@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import type { Runtime } from '@/runtime';
+import { LocaleProvider } from './locale-provider';
 import { RuntimeContext } from './runtime-context';
 import { ThemeProvider } from './theme-provider';
 
@@ -13,7 +14,9 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactNod
   return (
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.i18n}>
-        <ThemeProvider>{children}</ThemeProvider>
+        <LocaleProvider>
+          <ThemeProvider>{children}</ThemeProvider>
+        </LocaleProvider>
       </I18nextProvider>
     </RuntimeContext>
   );
