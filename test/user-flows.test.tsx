@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '@/components/layout/tabs';
 import { adjustControl, pressControl, renderApp } from './support/render-app';
 
 // Each test completes one job as a screen reader user would: by role and label, with no drag, pinch or rotation.
@@ -12,7 +13,7 @@ async function addRainFromList() {
 }
 
 async function saveMixAs(name) {
-  await pressControl('tab', 'Presets');
+  await pressControl(TAB_ROLE, 'Presets');
   await pressControl('button', 'Save current');
   await fireEvent.changeText(screen.getByLabelText('Name'), name);
   await pressControl('button', 'Save');
@@ -37,9 +38,9 @@ test('a sound is placed in the room', async () => {
   await renderApp();
   await addRainFromList();
 
-  await pressControl('tab', 'Space');
+  await pressControl(TAB_ROLE, 'Space');
   await adjustControl('Rain', 'decrement');
-  await pressControl('tab', 'Pad');
+  await pressControl(TAB_ROLE, 'Pad');
 
   expectSpokenValue('Rain', /front left$/);
 });
@@ -52,7 +53,7 @@ test('a saved mix plays again after another preset replaced it', async () => {
   await pressControl('button', 'Pause');
 
   await pressControl('button', 'Porch');
-  await pressControl('tab', 'Pad');
+  await pressControl(TAB_ROLE, 'Pad');
 
   expect(screen.getByRole('button', { name: 'Edit Rain' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
@@ -72,7 +73,7 @@ test('a starter plays with a sleep timer on the bedside player', async () => {
 
 test('music plays alone in a chosen feel', async () => {
   await renderApp();
-  await pressControl('tab', 'Music');
+  await pressControl(TAB_ROLE, 'Music');
 
   await pressControl('switch', 'Ambient music');
   await pressControl('radio', 'Dark');

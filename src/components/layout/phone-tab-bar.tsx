@@ -9,7 +9,7 @@ import { GlassSurface } from '@/components/ui/glass-surface';
 import { Icon } from '@/components/ui/icon';
 import { PHONE_TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { TABS, type TabBarProps } from './tabs';
+import { TAB_ROLE, TABS, type TabBarProps } from './tabs';
 
 const COMPACT_SIDE_MARGIN = 4;
 const COMPACT_LABEL_STYLE = { fontSize: 10.5 };
@@ -38,7 +38,7 @@ export function PhoneTabBar({ activeRouteName }: TabBarProps): ReactNode {
         return (
           <AppPressable
             key={tab.routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(tab.labelKey)}
             aria-selected={isActive}
             className={clsx(

@@ -5,6 +5,8 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 
 /** Window width per character. With less, the title has a fixed smaller size, since iOS ignores `minimumFontScale`. */
 const MIN_POINTS_PER_CHARACTER = 22;
+/** A preset's name can be in any script, and is truncated at its own end. */
+const TITLE_STYLE = { writingDirection: 'auto' } as const;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -27,6 +29,7 @@ export function ScreenHeader({ title, titleAccessory, subtitle, actions }: Scree
           <AppText
             role="heading"
             className="shrink"
+            style={TITLE_STYLE}
             variant={isFitted ? 'title' : 'heading'}
             numberOfLines={1}
             adjustsFontSizeToFit={isFitted}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Segment } from '@/components/ui/segment';
 import { TAB_BAR_MARGIN } from '@/constants/layout';
-import { TABS, type TabBarProps } from './tabs';
+import { TAB_ROLE, TABS, type TabBarProps } from './tabs';
 
 export function TabletTabBar({ activeRouteName }: TabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function TabletTabBar({ activeRouteName }: TabBarProps): ReactNode {
         {TABS.map((tab) => (
           <Segment
             key={tab.routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={tab.routeName === activeRouteName}
             label={t(tab.labelKey)}
             isSelected={tab.routeName === activeRouteName}

@@ -57,7 +57,7 @@ export function PadCanvas({ metrics }: PadCanvasProps): ReactNode {
         {nodes.length > 0 && (
           <View aria-hidden pointerEvents="none" className="absolute inset-0">
             <DotGrid metrics={metrics} />
-            <AxisLegend />
+            {shapedNodeId === null && <AxisLegend />}
             {nodes.map(({ id, color }) => (
               <GlassNode
                 key={id}

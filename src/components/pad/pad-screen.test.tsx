@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { getPresetNames } from '../../../test/support/presets';
 import { adjustControl, pressControl } from '../../../test/support/render-app';
 import { renderPad } from '../../../test/support/render-pad';
 
@@ -15,6 +16,12 @@ describe('the empty Pad', () => {
     await renderPad();
     await pressControl('button', 'Soft rain');
     expect(screen.getByRole('heading', { name: 'Soft rain' })).toBeOnTheScreen();
+  });
+
+  test('links to all presets', async () => {
+    const pad = await renderPad();
+    await pressControl('button', 'See all');
+    expect(pad.getPathname()).toBe('/presets');
   });
 
   test('has no Undo button', async () => {
@@ -93,6 +100,13 @@ describe('the header and the transport bar', () => {
     expect(screen.queryByRole('img', { name: 'Edited' })).toBeNull();
     await adjustControl('Rain', 'increment');
     expect(screen.getByRole('img', { name: 'Edited' })).toBeOnTheScreen();
+  });
+
+  test('an edited mix is saved without leaving the Pad', async () => {
+    const pad = await renderPad([RAIN]);
+    await pressControl('button', 'Save this mix');
+    await pressControl('button', 'Save');
+    expect(getPresetNames(pad)).toEqual(['Rain']);
   });
 
   test('Undo reverts the last change', async () => {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppPressable } from '@/components/ui/app-pressable';
@@ -10,12 +9,12 @@ interface PadShortcutProps {
   label: string;
   /** Replaces `label` for screen readers. */
   spokenLabel: string;
-  href: string;
+  onPress(): void;
 }
 
-export function PadShortcut({ icon, label, spokenLabel, href }: PadShortcutProps): ReactNode {
+export function PadShortcut({ icon, label, spokenLabel, onPress }: PadShortcutProps): ReactNode {
   return (
-    <AppPressable aria-label={spokenLabel} className="h-11 shrink justify-end" onPress={() => router.navigate(href)}>
+    <AppPressable aria-label={spokenLabel} className="h-11 shrink justify-end" onPress={onPress}>
       <View className="rounded-pill bg-card h-9 flex-row items-center gap-1 ps-2 pe-2.5">
         <Icon name={icon} size={16} tone="accent" />
         <AppText

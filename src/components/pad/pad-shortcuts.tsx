@@ -1,26 +1,41 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMixStore } from '@/hooks/use-stores';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { PadShortcut } from './pad-shortcut';
+import { SaveShortcut } from './save-shortcut';
 
 /** Opens the two full-screen views of the mix. Music has no node, so a button here shows that it is on. */
 export function PadShortcuts(): ReactNode {
   const { t } = useTranslation();
   const isMusicOn = useMixStore((state) => state.mix.music.on);
+  const hasRoomForSave = !(useWindowLayout().isCompact && isMusicOn);
 
   return (
     <View className="flex-row justify-center gap-1.5">
-      <PadShortcut icon="weather-night" label={t('pad.bedside')} spokenLabel={t('pad.openPlayer')} href="/player" />
+      <PadShortcut
+        icon="weather-night"
+        label={t('pad.bedside')}
+        spokenLabel={t('pad.openPlayer')}
+        onPress={() => router.navigate('/player')}
+      />
       <PadShortcut
         icon="waveform"
         label={t('visualizer.title')}
         spokenLabel={t('pad.openVisualizer')}
-        href="/visualizer"
+        onPress={() => router.navigate('/visualizer')}
       />
       {isMusicOn && (
-        <PadShortcut icon="music-note" label={t('tabs.music')} spokenLabel={t('pad.openMusic')} href="/music" />
+        <PadShortcut
+          icon="music-note"
+          label={t('tabs.music')}
+          spokenLabel={t('pad.openMusic')}
+          onPress={() => router.navigate('/music')}
+        />
       )}
+      {hasRoomForSave && <SaveShortcut />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { createUnpaidEntitlement, TRIAL_SECONDS } from '@/models/entitlement';
 import { adjustControl, pressControl, renderApp } from '../../../test/support/render-app';
 
 async function renderPlayer({ timerChoice = undefined } = {}) {
@@ -31,6 +32,13 @@ describe('without a timer', () => {
     expect(screen.getByText('11:00 PM')).toBeOnTheScreen();
     expect(screen.getByText('Playing all night')).toBeOnTheScreen();
     expect(screen.getByText('Rain')).toBeOnTheScreen();
+  });
+
+  it('says when the trial will stop the sound', async () => {
+    const app = await renderPlayer();
+    await act(() => app.stores.entitlement.setState(createUnpaidEntitlement(TRIAL_SECONDS - 2 * 3600)));
+
+    expect(screen.getByText('The sound will stop at 1:00 AM')).toBeOnTheScreen();
   });
 
   it('pauses', async () => {

@@ -18,7 +18,7 @@ type Step = 'options' | 'name' | 'discard' | 'delete';
 interface PresetSheetProps {
   request: PresetSheetRequest;
   /** Runs when a valid name is submitted. */
-  onSubmitName(): void;
+  onSubmitName?(): void;
 }
 
 /** Opens when it mounts. Every step shares one sheet, because iOS cannot open a sheet while another is closing. */
@@ -52,7 +52,7 @@ export function PresetSheet({ request, onSubmitName }: PresetSheetProps): ReactN
     const name = nameField.validateName();
     // The second tap of a double tap can arrive while the sheet is closing.
     if (name === null || !isVisible) return;
-    onSubmitName();
+    onSubmitName?.();
     void runAction(() => saveName(name));
   }
 

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import { Screen } from '@/components/layout/screen';
 import { PlayButton } from '@/components/playback/play-button';
 import { usePresetSheetRequest } from '@/hooks/use-preset-sheet-request';
 import { usePresetsStore } from '@/hooks/use-stores';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { CategoryFilter, type PresetCategory } from './category-filter';
 import { PresetList } from './preset-list';
 import { PresetSheet } from './preset-sheet';
@@ -12,6 +14,8 @@ import { PresetToolbar } from './preset-toolbar';
 
 export function PresetsScreen(): ReactNode {
   const { t } = useTranslation();
+  const { hasTwoColumns } = useWindowLayout();
+  const headerPartClassName = clsx(hasTwoColumns && 'min-h-15 flex-1 justify-center');
   const loadPresets = usePresetsStore((state) => state.loadPresets);
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<PresetCategory>('all');
@@ -33,14 +37,18 @@ export function PresetsScreen(): ReactNode {
         category={category}
         query={query.trim()}
         header={
-          <View className="gap-3">
-            <PresetToolbar
-              query={query}
-              onQueryChange={setQuery}
-              onSave={() => openSheet(null)}
-              onImported={clearFilters}
-            />
-            {query === '' && <CategoryFilter category={category} onChange={setCategory} />}
+          <View className={clsx(hasTwoColumns ? 'flex-row items-start gap-2' : 'gap-3')}>
+            <View className={headerPartClassName}>
+              <PresetToolbar
+                query={query}
+                onQueryChange={setQuery}
+                onSave={() => openSheet(null)}
+                onImported={clearFilters}
+              />
+            </View>
+            <View className={headerPartClassName}>
+              {query === '' && <CategoryFilter category={category} onChange={setCategory} />}
+            </View>
           </View>
         }
         onOpenOptions={openSheet}

@@ -22,7 +22,7 @@ export function TimeStepper({ stepMinutes, onStep }: TimeStepperProps): ReactNod
         variant="plain"
         onPress={() => onStep(-stepMinutes)}
       />
-      <AppText aria-hidden variant="label" align="center" className="flex-1">
+      <AppText aria-hidden variant="label" align="center" maxFontSizeMultiplier={1.6} className="flex-1">
         {duration}
       </AppText>
       <IconButton

@@ -13,12 +13,14 @@ export function TimerButton(): ReactNode {
   const remainingSeconds = useTimerSeconds(60);
   const duration = useFormatter().formatDuration(remainingSeconds);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // A line may break after a unit, but not between a number and its unit.
+  const durationLabel = duration.replace(/(\d) /g, '$1\u00a0');
   const hasTimer = remainingSeconds > 0;
 
   return (
     <>
       <Chip
-        label={hasTimer ? duration : t('sleepTimer.button')}
+        label={hasTimer ? durationLabel : t('sleepTimer.button')}
         aria-label={hasTimer ? t('sleepTimer.buttonWithTime', { duration }) : t('sleepTimer.title')}
         icon={hasTimer && isCompact ? undefined : 'timer-sand'}
         isSelected={hasTimer}

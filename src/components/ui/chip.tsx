@@ -24,7 +24,7 @@ export function Chip({ label, icon, isSelected = false, className, ...props }: C
       {...props}
     >
       {icon && <Icon name={icon} size={17} tone={tone} />}
-      <AppText variant="label" tone={tone} align="center" className="shrink">
+      <AppText variant="label" tone={tone} align="center" maxFontSizeMultiplier={1.6} className="shrink">
         {label}
       </AppText>
     </AppPressable>

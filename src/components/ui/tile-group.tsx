@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { AppText } from './app-text';
 import type { ChoiceProps } from './choice';
 import { Icon } from './icon';
@@ -13,6 +14,8 @@ const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 export function TileGroup<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
   const { fontScale } = useWindowDimensions();
   const isSingleRow = options.length <= MAX_SINGLE_ROW_COUNT && fontScale <= MAX_SINGLE_ROW_FONT_SCALE;
+  // On a small phone, the longer labels need more than an equal share of the row.
+  const rowTileClassName = useWindowLayout().isCompact ? 'min-w-11 shrink' : 'shrink basis-1/5';
 
   return (
     <View
@@ -30,7 +33,7 @@ export function TileGroup<Value extends string>({ label, options, value, onChang
             isSelected={isSelected}
             className={clsx(
               'rounded-tile grow items-center gap-0.5 border px-0.5 py-2',
-              isSingleRow ? 'min-w-11 shrink' : 'basis-3/10',
+              isSingleRow ? rowTileClassName : 'basis-3/10',
               isSelected ? 'border-accent bg-accent-soft' : 'border-border',
             )}
             onPress={() => onChange(option.value)}

@@ -33,9 +33,9 @@ export function AccessStatus(): ReactNode {
   useAnnouncement(explanation);
 
   return (
-    <View className="items-center gap-2 px-2 pt-4">
+    <View className="items-center gap-2 px-2 pt-5">
       <View aria-hidden className="mb-2 items-center justify-center" style={{ width: size, height: size }}>
-        <GlassOrb diameter={size * 0.78} {...ORBS[access]} />
+        <GlassOrb diameter={size * 0.75} {...ORBS[access]} />
         {access === 'trial' && (
           <Svg
             width={size}

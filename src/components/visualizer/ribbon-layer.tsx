@@ -5,8 +5,6 @@ import type { LiveSpectrum } from '@/hooks/use-live-spectrum';
 import type { Extent } from '@/utils/geometry';
 import { createRibbonPath, type Ripple } from './ribbon-path';
 
-const MAX_THICKNESS_PER_WIDTH = 0.62;
-
 interface RibbonLayerProps {
   spectrum: LiveSpectrum;
   ripple: Ripple;
@@ -19,7 +17,7 @@ export function RibbonLayer({ spectrum, ripple, size, paint }: RibbonLayerProps)
   const { width, height } = size;
 
   const animatedProps = useAnimatedProps(() => {
-    const thickness = scale.get() * Math.min(height, width * MAX_THICKNESS_PER_WIDTH);
+    const thickness = scale.get() * height;
     return {
       d: createRibbonPath(heights.get(), ripple, animationSeconds.get(), { width, centerY: height / 2, thickness }),
     };

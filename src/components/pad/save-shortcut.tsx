@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PresetSheet } from '@/components/presets/preset-sheet';
+import { usePresetSheetRequest } from '@/hooks/use-preset-sheet-request';
+import { useMixStore, usePresetsStore } from '@/hooks/use-stores';
+import { isMixEmpty } from '@/models/mix';
+import { PadShortcut } from './pad-shortcut';
+
+/** Offers to save the mix while it has unsaved changes. */
+export function SaveShortcut(): ReactNode {
+  const { t } = useTranslation();
+  const hasUnsavedChanges = useMixStore((state) => state.isModified && !isMixEmpty(state.mix));
+  const loadPresets = usePresetsStore((state) => state.loadPresets);
+  const [sheetRequest, openSheet] = usePresetSheetRequest();
+
+  async function handlePress(): Promise<void> {
+    await loadPresets();
+    openSheet(null);
+  }
+
+  return (
+    <>
+      {hasUnsavedChanges && (
+        <PadShortcut
+          icon="bookmark-plus-outline"
+          label={t('common.save')}
+          spokenLabel={t('presets.saveTitle')}
+          onPress={handlePress}
+        />
+      )}
+      {sheetRequest && <PresetSheet key={sheetRequest.serial} request={sheetRequest} />}
+    </>
+  );
+}
