@@ -1,94 +1,120 @@
-import { BiquadCoefficients } from '../dsp/biquad-coefficients';
+import { BLOCK_FRAME_COUNT } from '../constants';
 import { BlockRamp } from '../dsp/block-ramp';
 import { flushDenormal } from '../dsp/math';
+import { wrapSignedDegrees } from '../dsp/smoothed-angle';
+import { EarColumn, EarResponse, EarResponseTable } from './ear-response';
 
-/** A high shelf and three peaking filters in direct form I, whose state is independent of their coefficients. */
+/** The largest turn between two coefficient updates, which bounds the zipper noise. */
+const MAX_SEGMENT_DEGREES: number = 0.1;
+const MIN_SEGMENT_FRAME_COUNT: i32 = 2;
+
+function getSegmentFrameCount(degreesPerFrame: number): i32 {
+  let frameCount: i32 = BLOCK_FRAME_COUNT;
+  while (frameCount > MIN_SEGMENT_FRAME_COUNT && degreesPerFrame * (frameCount as number) > MAX_SEGMENT_DEGREES) {
+    frameCount >>= 1;
+  }
+  return frameCount;
+}
+
+/**
+ * A high shelf and the upper, middle and lower peaking filters, which follow the azimuth. Each is a biquad with the
+ * denominator A in state-variable form: band = (1 - 1/z²) / A, and low is the running sum of tuning·band. Far from the
+ * poles, this state is independent of the coefficients, so a coefficient step excites less than in a direct form.
+ */
 export class EarFilter {
-  // Past samples of the input and of the outputs of filters A to D. The suffix is the delay in samples.
-  private input1: number = 0;
-  private input2: number = 0;
-  private outputA1: number = 0;
-  private outputA2: number = 0;
-  private outputB1: number = 0;
-  private outputB2: number = 0;
-  private outputC1: number = 0;
-  private outputC2: number = 0;
-  private outputD1: number = 0;
-  private outputD2: number = 0;
+  private readonly response: EarResponse;
+  private azimuthDegrees: number = 0;
+  private shelfFeedback: number = 0;
+  private shelfLow: number = 0;
+  private upperFeedback: number = 0;
+  private upperLow: number = 0;
+  private middleFeedback: number = 0;
+  private middleLow: number = 0;
+  private lowerFeedback: number = 0;
+  private lowerLow: number = 0;
 
-  /** Filters frames `startIndex` to `endIndex` of the block at `sourceOffset`, and adds them to `destination`. */
-  addFrames(
-    filters: BiquadCoefficients[],
+  constructor(table: EarResponseTable) {
+    this.response = new EarResponse(table);
+  }
+
+  /** Filters the block at `sourceOffset` while turning to `endDegrees`, and adds it to `destination`. */
+  addBlock(
+    endDegrees: number,
     gainRamp: BlockRamp,
     source: Float64Array,
     sourceOffset: i32,
     destination: Float64Array,
-    startIndex: i32,
-    endIndex: i32,
   ): void {
-    const b0A: number = filters[0].b0;
-    const b1A: number = filters[0].b1;
-    const b2A: number = filters[0].b2;
-    const a1A: number = filters[0].a1;
-    const a2A: number = filters[0].a2;
-    // A peaking filter has b1 equal to a1.
-    const b0B: number = filters[1].b0;
-    const b2B: number = filters[1].b2;
-    const a1B: number = filters[1].a1;
-    const a2B: number = filters[1].a2;
-    const b0C: number = filters[2].b0;
-    const b2C: number = filters[2].b2;
-    const a1C: number = filters[2].a1;
-    const a2C: number = filters[2].a2;
-    const b0D: number = filters[3].b0;
-    const b2D: number = filters[3].b2;
-    const a1D: number = filters[3].a1;
-    const a2D: number = filters[3].a2;
+    const response: EarResponse = this.response;
+    const degreesPerFrame: number = wrapSignedDegrees(endDegrees - this.azimuthDegrees) / (BLOCK_FRAME_COUNT as number);
+    const segmentFrameCount: i32 = getSegmentFrameCount(Math.abs(degreesPerFrame));
     const gainStep: number = gainRamp.step;
-    let gain: number = gainRamp.start + gainStep * (startIndex as number);
-    let input1: number = this.input1;
-    let input2: number = this.input2;
-    let outputA1: number = this.outputA1;
-    let outputA2: number = this.outputA2;
-    let outputB1: number = this.outputB1;
-    let outputB2: number = this.outputB2;
-    let outputC1: number = this.outputC1;
-    let outputC2: number = this.outputC2;
-    let outputD1: number = this.outputD1;
-    let outputD2: number = this.outputD2;
-    for (let index: i32 = startIndex; index < endIndex; index++) {
-      const input: number = source[sourceOffset + index];
-      const outputA: number = b2A * input2 - a2A * outputA2 + b1A * input1 + b0A * input - a1A * outputA1;
-      const outputB: number = b2B * outputA2 - a2B * outputB2 + a1B * (outputA1 - outputB1) + b0B * outputA;
-      const outputC: number = b2C * outputB2 - a2C * outputC2 + a1C * (outputB1 - outputC1) + b0C * outputB;
-      const outputD: number = b2D * outputC2 - a2D * outputD2 + a1D * (outputC1 - outputD1) + b0D * outputC;
-      destination[index] += gain * outputD;
-      gain += gainStep;
-      input2 = input1;
-      input1 = input;
-      outputA2 = outputA1;
-      outputA1 = outputA;
-      outputB2 = outputB1;
-      outputB1 = outputB;
-      outputC2 = outputC1;
-      outputC1 = outputC;
-      outputD2 = outputD1;
-      outputD1 = outputD;
+    let gain: number = gainRamp.start;
+    let shelfFeedback: number = this.shelfFeedback;
+    let shelfLow: number = this.shelfLow;
+    let upperFeedback: number = this.upperFeedback;
+    let upperLow: number = this.upperLow;
+    let middleFeedback: number = this.middleFeedback;
+    let middleLow: number = this.middleLow;
+    let lowerFeedback: number = this.lowerFeedback;
+    let lowerLow: number = this.lowerLow;
+    for (let startIndex: i32 = 0; startIndex < BLOCK_FRAME_COUNT; startIndex += segmentFrameCount) {
+      const endIndex: i32 = startIndex + segmentFrameCount;
+      response.setAzimuth(this.azimuthDegrees + degreesPerFrame * 0.5 * ((startIndex + endIndex) as number));
+      const shelfInputGain: number = response.getValue(EarColumn.ShelfInputGain);
+      const shelfLowGain: number = response.getValue(EarColumn.ShelfLowGain);
+      const shelfBandGain: number = response.getValue(EarColumn.ShelfBandGain);
+      const shelfA1: number = response.getValue(EarColumn.ShelfA1);
+      const shelfTuning: number = response.getValue(EarColumn.ShelfTuning);
+      const upperBandGain: number = response.getValue(EarColumn.UpperBandGain);
+      const upperA1: number = response.getValue(EarColumn.UpperA1);
+      const upperTuning: number = response.getValue(EarColumn.UpperTuning);
+      const middleBandGain: number = response.getValue(EarColumn.MiddleBandGain);
+      const middleA1: number = response.getValue(EarColumn.MiddleA1);
+      const middleTuning: number = response.getValue(EarColumn.MiddleTuning);
+      const lowerBandGain: number = response.getValue(EarColumn.LowerBandGain);
+      const lowerA1: number = response.getValue(EarColumn.LowerA1);
+      const lowerTuning: number = response.getValue(EarColumn.LowerTuning);
+      for (let index: i32 = startIndex; index < endIndex; index++) {
+        let sample: number = source[sourceOffset + index];
+        const shelfBand: number = sample + shelfFeedback;
+        sample = shelfInputGain * sample + shelfLowGain * shelfLow + shelfBandGain * shelfBand;
+        shelfFeedback = -(shelfFeedback + shelfLow) - shelfA1 * shelfBand;
+        shelfLow += shelfTuning * shelfBand;
+
+        const upperBand: number = sample + upperFeedback;
+        sample += upperBandGain * upperBand;
+        upperFeedback = -(upperFeedback + upperLow) - upperA1 * upperBand;
+        upperLow += upperTuning * upperBand;
+
+        const middleBand: number = sample + middleFeedback;
+        sample += middleBandGain * middleBand;
+        middleFeedback = -(middleFeedback + middleLow) - middleA1 * middleBand;
+        middleLow += middleTuning * middleBand;
+
+        const lowerBand: number = sample + lowerFeedback;
+        sample += lowerBandGain * lowerBand;
+        lowerFeedback = -(lowerFeedback + lowerLow) - lowerA1 * lowerBand;
+        lowerLow += lowerTuning * lowerBand;
+
+        destination[index] += gain * sample;
+        gain += gainStep;
+      }
     }
-    this.input1 = input1;
-    this.input2 = input2;
-    this.outputA1 = flushDenormal(outputA1);
-    this.outputA2 = flushDenormal(outputA2);
-    this.outputB1 = flushDenormal(outputB1);
-    this.outputB2 = flushDenormal(outputB2);
-    this.outputC1 = flushDenormal(outputC1);
-    this.outputC2 = flushDenormal(outputC2);
-    this.outputD1 = flushDenormal(outputD1);
-    this.outputD2 = flushDenormal(outputD2);
+    this.azimuthDegrees = endDegrees;
+    this.shelfFeedback = flushDenormal(shelfFeedback);
+    this.shelfLow = flushDenormal(shelfLow);
+    this.upperFeedback = flushDenormal(upperFeedback);
+    this.upperLow = flushDenormal(upperLow);
+    this.middleFeedback = flushDenormal(middleFeedback);
+    this.middleLow = flushDenormal(middleLow);
+    this.lowerFeedback = flushDenormal(lowerFeedback);
+    this.lowerLow = flushDenormal(lowerLow);
   }
 
-  resetState(): void {
-    this.input1 = this.outputA1 = this.outputB1 = this.outputC1 = this.outputD1 = 0;
-    this.input2 = this.outputA2 = this.outputB2 = this.outputC2 = this.outputD2 = 0;
+  resetState(azimuthDegrees: number): void {
+    this.azimuthDegrees = azimuthDegrees;
+    this.shelfFeedback = this.upperFeedback = this.middleFeedback = this.lowerFeedback = 0;
+    this.shelfLow = this.upperLow = this.middleLow = this.lowerLow = 0;
   }
 }

@@ -33,8 +33,8 @@ export class Spatializer {
 
   constructor(sampleRate: number, earResponses: EarResponseTable) {
     this.sampleRate = sampleRate;
-    this.leftEar = new Ear(sampleRate, earResponses);
-    this.rightEar = new Ear(sampleRate, earResponses);
+    this.leftEar = new Ear(earResponses);
+    this.rightEar = new Ear(earResponses);
   }
 
   setDistance(distance: number): void {
