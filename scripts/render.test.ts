@@ -53,6 +53,13 @@ it('writes 48 kHz float stereo of the requested length, with the slope of the pr
   expect(Math.abs(measureSlopeDbPerOctave(left) + 6)).toBeLessThan(0.3);
 });
 
+it('declares the length of the file in its RIFF header', () => {
+  runRender(presetPath, outputPath, '--seconds', '1.5');
+
+  const bytes = readFileSync(outputPath);
+  expect(new WaveFile(bytes).chunkSize).toBe(bytes.length - 8);
+});
+
 it('applies the seed and the mode', () => {
   runRender(presetPath, outputPath, '--seconds', '0.08', '--seed', '9', '--mode', 'spatial');
 

@@ -5,13 +5,14 @@ import { parseArgs } from 'node:util';
 import * as v from 'valibot';
 import { createEnumSchema, numberSchema } from '@/models/field-schemas';
 import { parsePresetFile } from '@/models/preset-file';
-import { renderScene } from './audio/scene';
-import { sliceSeconds } from './audio/stereo-audio';
+import { renderSeconds, startScene } from './audio/scene';
+import { SAMPLE_RATE } from './audio/stereo-audio';
 import { writeWavFile } from './audio/wav';
 
 const USAGE = 'Usage: npm run render -- PRESET.json OUTPUT.wav [--seconds 30] [--seed 1] [--mode stereo|spatial]';
-/** The whole render is held in memory, at about 1.5 MB per second. */
+/** An hour is 1.4 GB, and many WAV readers stop at 2 GB. */
 const MAX_SECONDS = 3600;
+const SEGMENT_SECONDS = 1;
 
 const optionsSchema = v.object({
   seconds: v.pipe(numberSchema, v.gtValue(0), v.maxValue(MAX_SECONDS)),
@@ -46,8 +47,8 @@ function parseRenderArguments(): RenderArguments {
 function renderPresetFile({ presetPath, outputPath, seconds, seed, mode }: RenderArguments): void {
   const preset = parsePresetFile(readFileSync(presetPath));
   if (!preset.ok) throw new Error(`${presetPath} is not a valid preset. ${preset.error.message}`);
-  const { left, right } = renderScene({ ...preset.value, output: { mode } }, seconds, { seed });
-  writeWavFile(outputPath, [sliceSeconds(left, 0, seconds), sliceSeconds(right, 0, seconds)]);
+  const synth = startScene({ ...preset.value, output: { mode } }, { seed });
+  writeWavFile(outputPath, Math.round(seconds * SAMPLE_RATE), () => renderSeconds(synth, SEGMENT_SECONDS));
   console.log(`Wrote ${seconds} s to ${outputPath}`);
 }
 

@@ -41,7 +41,6 @@ function instantiateModule(
   initializeExports: (exports: SynthExports) => void,
 ): CompiledSynthInstance {
   const exports = new WebAssembly.Instance(module).exports as unknown as CompiledExports;
-  // Initialization may grow the memory, which detaches earlier views.
   initializeExports(exports);
   const { memory } = exports;
   return {
