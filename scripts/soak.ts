@@ -18,7 +18,7 @@ function parsePositiveInteger(name: keyof typeof options): number {
   throw new RangeError(`--${name} must be a positive 32-bit integer, not "${options[name]}".`);
 }
 
-async function soakScene(driverPath: string, name: string, scene: Scene, hours: number, seed: number): Promise<void> {
+async function runSoakTest(driverPath: string, name: string, scene: Scene, hours: number, seed: number): Promise<void> {
   const checks = checkSoakRun(await runSoak(driverPath, { scene, seed, periodCount: hours, periodMinutes: 60 }));
   console.log(`\n${name}, ${hours} h, seed ${seed}`);
   for (const check of checks) {
@@ -34,8 +34,8 @@ runMain(async () => {
   console.log(`Rendering ${hours} h of two scenes, which takes a few minutes per hour.`);
   await withHostDriver((driverPath) =>
     Promise.all([
-      soakScene(driverPath, 'Plain noise node', PLAIN_SCENE, hours, seed),
-      soakScene(driverPath, 'Heaviest scene', HEAVIEST_SCENE, hours, seed),
+      runSoakTest(driverPath, 'Plain noise node', PLAIN_SCENE, hours, seed),
+      runSoakTest(driverPath, 'Heaviest scene', HEAVIEST_SCENE, hours, seed),
     ]),
   );
 });

@@ -26,7 +26,7 @@ describe('parity', () => {
     for (const module of [loadSynthModule(), checkedModule]) {
       const actual = renderWithSpectrum(createSynthInstance(module, SAMPLE_RATE, 7), scene, 1.5);
       for (const name of ['left', 'right', 'status']) {
-        expect(measurePeak(actual[name].map((value, index) => value - expected[name][index]))).toBeLessThan(1e-6);
+        expect(measurePeak(actual[name].map((value, index) => value - expected[name][index]))).toBeLessThan(1e-9);
       }
     }
     expect(measurePeak(expected.left)).toBeGreaterThan(1e-3);

@@ -77,7 +77,7 @@ export class Random {
     return this.nextBipolar() + this.nextBipolar() + this.nextBipolar();
   }
 
-  /** Overwrites `samples` with uniform white noise of peak `amplitude`. Its length must be a multiple of 4. */
+  /** Overwrites `samples` with uniform white noise of peak `amplitude`. Its length must be a multiple of 8. */
   fillNoise(samples: Float64Array, amplitude: number): void {
     const scale: number = amplitude * INTEGER_TO_BIPOLAR;
     const sampleCount: i32 = samples.length;
@@ -86,15 +86,20 @@ export class Random {
     let state2: i32 = this.state2;
     let state3: i32 = this.state3;
     // Four steps per iteration replace every state word once, so the words need no rotation.
-    for (let index: i32 = 0; index < sampleCount; index += 4) {
+    for (let index: i32 = 0; index < sampleCount; index += 8) {
       state0 = getNextWord(state0, state3);
       state1 = getNextWord(state1, state0);
       state2 = getNextWord(state2, state1);
       state3 = getNextWord(state3, state2);
+      // Each half of a word supplies the top 16 bits of one sample.
       samples[index] = (state0 as number) * scale;
-      samples[index + 1] = (state1 as number) * scale;
-      samples[index + 2] = (state2 as number) * scale;
-      samples[index + 3] = (state3 as number) * scale;
+      samples[index + 1] = ((state0 << 16) as number) * scale;
+      samples[index + 2] = (state1 as number) * scale;
+      samples[index + 3] = ((state1 << 16) as number) * scale;
+      samples[index + 4] = (state2 as number) * scale;
+      samples[index + 5] = ((state2 << 16) as number) * scale;
+      samples[index + 6] = (state3 as number) * scale;
+      samples[index + 7] = ((state3 << 16) as number) * scale;
     }
     this.state0 = state0;
     this.state1 = state1;

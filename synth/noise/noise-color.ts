@@ -14,7 +14,7 @@ const BLACK_SLOPE_DB_PER_OCTAVE: number = -9;
 const BROWN_SLOPE_DB_PER_OCTAVE: number = -6;
 const VIOLET_SLOPE_DB_PER_OCTAVE: number = 9;
 /** The slope that a tilt of 1 adds. */
-export const TILT_SLOPE_DB_PER_OCTAVE: number = 3;
+const TILT_SLOPE_DB_PER_OCTAVE: number = 3;
 export const MAX_SLOPE_DB_PER_OCTAVE: number = VIOLET_SLOPE_DB_PER_OCTAVE + TILT_SLOPE_DB_PER_OCTAVE;
 
 /** Interpolates the spectral slope linearly between black, brown, white and violet. */

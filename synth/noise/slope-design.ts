@@ -1,6 +1,6 @@
 import { clampNumber, getPrewarpedFrequency } from '../dsp/math';
 
-export const SLOPE_SECTION_COUNT: i32 = 4;
+const SLOPE_SECTION_COUNT: i32 = 4;
 /** The slope flattens outside these corners. */
 const LOW_CORNER_HZ: number = 50;
 const HIGH_CORNER_HZ: number = 13000;

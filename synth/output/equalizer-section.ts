@@ -47,7 +47,7 @@ export class EqualizerSection {
     if (!this.isRunning) {
       if (isBypassed) return;
       this.updateCoefficients(this.setting.value, this.wetMix.value);
-      this.filter.primeState(this.flatCoefficients, left, right);
+      this.filter.initializeState(this.flatCoefficients, left, right);
       this.isRunning = this.needsUpdate = true;
     } else if (this.needsUpdate || !this.setting.isSettled() || !this.wetMix.isSettled()) {
       this.updateCoefficients(this.setting.nextValue(), this.wetMix.nextValue());

@@ -54,14 +54,15 @@ export class Limiter {
   }
 }
 
+/** Compares squares, because `Math.abs` costs a branch in the generated C. */
 function getStereoPeak(left: Float64Array, right: Float64Array): number {
-  let leftPeak: number = 0;
-  let rightPeak: number = 0;
+  let maxLeftPower: number = 0;
+  let maxRightPower: number = 0;
   for (let index: i32 = 0; index < BLOCK_FRAME_COUNT; index++) {
-    const leftMagnitude: number = Math.abs(left[index]);
-    const rightMagnitude: number = Math.abs(right[index]);
-    if (leftMagnitude > leftPeak) leftPeak = leftMagnitude;
-    if (rightMagnitude > rightPeak) rightPeak = rightMagnitude;
+    const leftPower: number = left[index] * left[index];
+    const rightPower: number = right[index] * right[index];
+    if (leftPower > maxLeftPower) maxLeftPower = leftPower;
+    if (rightPower > maxRightPower) maxRightPower = rightPower;
   }
-  return Math.max(leftPeak, rightPeak);
+  return Math.sqrt(Math.max(maxLeftPower, maxRightPower));
 }

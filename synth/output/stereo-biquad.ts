@@ -36,7 +36,7 @@ export class StereoBiquad {
   }
 
   /** Takes the state that the identity filter `flat` has after the block in `left` and `right`. */
-  primeState(flat: BiquadCoefficients, left: Float64Array, right: Float64Array): void {
+  initializeState(flat: BiquadCoefficients, left: Float64Array, right: Float64Array): void {
     this.coefficients.copyCoefficients(flat);
     this.leftInput1 = this.leftOutput1 = left[BLOCK_FRAME_COUNT - 1];
     this.leftInput2 = this.leftOutput2 = left[BLOCK_FRAME_COUNT - 2];

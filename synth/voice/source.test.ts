@@ -14,7 +14,7 @@ function createScene(node) {
 }
 
 describe.each(ENVIRONMENTS.filter((env) => env !== 'none'))('%s without noise', (env) => {
-  const [neutral, dark, bright, thin] = [{}, { tilt: -1 }, { tilt: 1 }, { width: 0 }].map(
+  const [neutral, dark, bright, narrow] = [{}, { tilt: -1 }, { tilt: 1 }, { width: 0 }].map(
     (node) => renderScene(createScene({ env, ...node }), 10).left,
   );
 
@@ -26,17 +26,17 @@ describe.each(ENVIRONMENTS.filter((env) => env !== 'none'))('%s without noise', 
   });
 
   it('loses bass and treble at width 0', () => {
-    const [neutralSpectrum, thinSpectrum] = [neutral, thin].map((samples) => measurePowerSpectrum(samples));
+    const [neutralSpectrum, narrowSpectrum] = [neutral, narrow].map((samples) => measurePowerSpectrum(samples));
 
     const gainsDb = [50, 16000].map(
       (centerHz) =>
-        getThirdOctaveDensityDb(thinSpectrum, centerHz) - getThirdOctaveDensityDb(neutralSpectrum, centerHz),
+        getThirdOctaveDensityDb(narrowSpectrum, centerHz) - getThirdOctaveDensityDb(neutralSpectrum, centerHz),
     );
     expect(Math.max(...gainsDb)).toBeLessThan(-3);
   });
 
   it('keeps its loudness within 3 LU at the limits of tilt and width', () => {
-    const changesLu = [dark, bright, thin].map(
+    const changesLu = [dark, bright, narrow].map(
       (samples) => measureLoudnessLufs([samples]) - measureLoudnessLufs([neutral]),
     );
 

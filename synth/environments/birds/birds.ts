@@ -35,7 +35,7 @@ export class Birds implements Environment {
     this.woodland.advanceBlock(controls, this.countNearbySingers());
     for (let index: i32 = 0; index < this.birds.length; index++) {
       const hasSongEnded: boolean = this.birds[index].addBlock(this.woodland);
-      if (hasSongEnded) this.inviteReply(index, controls.restlessness);
+      if (hasSongEnded) this.scheduleReply(index, controls.restlessness);
     }
     this.field.renderBlock(controls, AIR_AMPLITUDE, mid, side);
   }
@@ -48,7 +48,7 @@ export class Birds implements Environment {
     return singerCount;
   }
 
-  private inviteReply(singerIndex: i32, restlessness: number): void {
+  private scheduleReply(singerIndex: i32, restlessness: number): void {
     if (this.random.nextUnit() >= interpolateLinear(MIN_REPLY_PROBABILITY, MAX_REPLY_PROBABILITY, restlessness)) return;
     this.birds[TERRITORIES[singerIndex].rivalIndex].scheduleReply();
   }

@@ -42,7 +42,7 @@ export class Voicing {
   }
 
   /** Voices `chord` in the three octaves from `lowestPitch`. Movement counts only when `followsPreviousChord`. */
-  voiceChord(chord: Chord, lowestPitch: i32, followsPreviousChord: boolean): void {
+  computeVoicing(chord: Chord, lowestPitch: i32, followsPreviousChord: boolean): void {
     this.previousPitches.set(this.pitches);
     let bestOctaveBits: i32 = 0;
     let lowestCost: number = Infinity;

@@ -34,7 +34,7 @@ export class ChordSequencer {
 
   /** Starts the crossfade to the current chord, or to silence when the music is off. A restart is fast. */
   startTransition(isRestart: boolean): void {
-    this.voicing.voiceChord(this.chord, getLowestPitch(this.controls.feel, this.controls.voice), !isRestart);
+    this.voicing.computeVoicing(this.chord, getLowestPitch(this.controls.feel, this.controls.voice), !isRestart);
     this.pendingMask = this.controls.isOn ? (1 << CHORD_NOTE_COUNT) - 1 : 0;
     this.attackSeconds = isRestart ? RESTART_ATTACK_SECONDS : OVERLAP_ATTACK_SECONDS;
     for (let index: i32 = 0; index < MAX_NOTE_COUNT; index++) {

@@ -6,7 +6,7 @@ import { NoteRole } from './note';
 import { NotePool } from './note-pool';
 
 /** The register and timing of a line of single notes. */
-export class OrnamentStyle {
+class OrnamentStyle {
   role: NoteRole = NoteRole.Melody;
   /** Range in semitones above the feel's lowest pad pitch. */
   lowestInterval: i32 = 0;
