@@ -43,10 +43,10 @@ export class OscillatorBank {
     const coefficient1: number = oscillator1.coefficient;
     const coefficient2: number = oscillator2.coefficient;
     const coefficient3: number = oscillator3.coefficient;
-    const gainStep0: number = 2 * oscillator0.gainStep;
-    const gainStep1: number = 2 * oscillator1.gainStep;
-    const gainStep2: number = 2 * oscillator2.gainStep;
-    const gainStep3: number = 2 * oscillator3.gainStep;
+    const gainStep0: number = oscillator0.gainStep;
+    const gainStep1: number = oscillator1.gainStep;
+    const gainStep2: number = oscillator2.gainStep;
+    const gainStep3: number = oscillator3.gainStep;
     let gain0: number = oscillator0.gain;
     let gain1: number = oscillator1.gain;
     let gain2: number = oscillator2.gain;
@@ -59,7 +59,8 @@ export class OscillatorBank {
     let odd1: number = oscillator1.latestSample;
     let odd2: number = oscillator2.latestSample;
     let odd3: number = oscillator3.latestSample;
-    // Two frames per iteration replace both state values once, so they need no swap. They share one gain.
+    // Two frames per iteration replace both state values once, so they need no swap.
+    // Each sum starts with the output sample, which makes every term one fused multiply-add.
     for (let index: i32 = 0; index < INTERNAL_BLOCK_FRAME_COUNT; index += 2) {
       even0 = coefficient0 * odd0 - even0;
       even1 = coefficient1 * odd1 - even1;
@@ -74,6 +75,10 @@ export class OscillatorBank {
       odd1 = coefficient1 * even1 - odd1;
       odd2 = coefficient2 * even2 - odd2;
       odd3 = coefficient3 * even3 - odd3;
+      gain0 += gainStep0;
+      gain1 += gainStep1;
+      gain2 += gainStep2;
+      gain3 += gainStep3;
       samples[index + 1] = samples[index + 1] + gain0 * odd0 + gain1 * odd1 + gain2 * odd2 + gain3 * odd3;
     }
     oscillator0.storeState(even0, odd0, gain0);
