@@ -60,7 +60,6 @@ export class OscillatorBank {
     let odd2: number = oscillator2.latestSample;
     let odd3: number = oscillator3.latestSample;
     // Two frames per iteration replace both state values once, so they need no swap.
-    // Each sum starts with the output sample, which makes every term one fused multiply-add.
     for (let index: i32 = 0; index < INTERNAL_BLOCK_FRAME_COUNT; index += 2) {
       even0 = coefficient0 * odd0 - even0;
       even1 = coefficient1 * odd1 - even1;
@@ -70,7 +69,7 @@ export class OscillatorBank {
       gain1 += gainStep1;
       gain2 += gainStep2;
       gain3 += gainStep3;
-      samples[index] = samples[index] + gain0 * even0 + gain1 * even1 + gain2 * even2 + gain3 * even3;
+      samples[index] += gain0 * even0 + gain1 * even1 + gain2 * even2 + gain3 * even3;
       odd0 = coefficient0 * even0 - odd0;
       odd1 = coefficient1 * even1 - odd1;
       odd2 = coefficient2 * even2 - odd2;
@@ -79,7 +78,7 @@ export class OscillatorBank {
       gain1 += gainStep1;
       gain2 += gainStep2;
       gain3 += gainStep3;
-      samples[index + 1] = samples[index + 1] + gain0 * odd0 + gain1 * odd1 + gain2 * odd2 + gain3 * odd3;
+      samples[index + 1] += gain0 * odd0 + gain1 * odd1 + gain2 * odd2 + gain3 * odd3;
     }
     oscillator0.storeState(even0, odd0, gain0);
     oscillator1.storeState(even1, odd1, gain1);
