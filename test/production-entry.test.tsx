@@ -1,8 +1,21 @@
+import catalog from '@/locales/en.json';
 import { measureRmsDb } from '../scripts/audio/statistics';
 import streamFile from './fixtures/presets/stream.noisepreset.json';
 import { launchProductionApp } from './support/launch-production-app';
 
 const AUDIBLE_LEVEL_DB = -45;
+const ROUTES = [
+  '/',
+  '/presets',
+  '/music',
+  '/space',
+  '/output',
+  '/settings',
+  '/player',
+  '/visualizer',
+  '/keys',
+  '/unlock',
+];
 
 let app: Awaited<ReturnType<typeof launchProductionApp>>;
 
@@ -15,6 +28,17 @@ async function playStarter() {
 
 function measureOutputLevelDb() {
   return measureRmsDb(app.audioHost.renderSeconds(2).left);
+}
+
+/** Opens every route while a starter plays, and returns those on which `predicate` holds. */
+async function filterRoutes(predicate) {
+  const matchingRoutes = [];
+  await playStarter();
+  for (const route of ROUTES) {
+    await app.openRoute(route);
+    if (predicate()) matchingRoutes.push(route);
+  }
+  return matchingRoutes;
 }
 
 async function receiveFile(fileName, json) {
@@ -48,4 +72,15 @@ test('the splash screen hides when the first screen renders', async () => {
 test('a launch with a file from another app offers to import it', async () => {
   app = await launchProductionApp(() => receiveFile('Rain & 100% wind.noisepreset.json', JSON.stringify(streamFile)));
   expect(await app.screen.findByRole('heading', { name: streamFile.name })).toBeTruthy();
+});
+
+test('every screen renders on the device services', async () => {
+  app = await launchProductionApp();
+  expect(await filterRoutes(() => app.screen.queryByText(catalog.errorScreen.title))).toEqual([]);
+});
+
+test('no view has `style={false}`, for which react-native-css discards the classes', async () => {
+  app = await launchProductionApp();
+  const hasFalseStyle = () => app.screen.container.queryAll((view) => view.props.style === false).length > 0;
+  expect(await filterRoutes(hasFalseStyle)).toEqual([]);
 });

@@ -75,13 +75,14 @@ export async function launchProductionApp(prepareDevice = undefined) {
 
   const RootComponent = evaluateEntry();
   const { createElement } = require('react');
-  const { fireEvent, render } = require('@testing-library/react-native/pure');
+  const { act, fireEvent, render } = require('@testing-library/react-native/pure');
   const screen = await render(createElement(RootComponent));
 
   return {
     screen,
     audioHost,
     splashScreen: nativeModules.ExpoSplashScreen,
+    openRoute: (href) => act(async () => require('expo-router').router.navigate(href)),
     pressControl: async (label) => fireEvent.press(await screen.findByLabelText(label)),
   };
 }
