@@ -34,7 +34,8 @@ export function writeWavFile(path: string, frameCount: number, renderSegment: ()
   let remainingFrameCount = frameCount;
   while (remainingFrameCount > 0) {
     const segment = renderSegment();
-    appendFileSync(path, interleaveChannels(segment, Math.min(segment.left.length, remainingFrameCount)));
+    const samples = interleaveChannels(segment, Math.min(segment.left.length, remainingFrameCount));
+    appendFileSync(path, new Uint8Array(samples.buffer));
     remainingFrameCount -= segment.left.length;
   }
 }
