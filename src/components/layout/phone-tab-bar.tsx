@@ -12,7 +12,6 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { TAB_ROLE, TABS, type TabBarProps } from './tabs';
 
 const COMPACT_SIDE_MARGIN = 4;
-const COMPACT_LABEL_STYLE = { fontSize: 10.5 };
 
 export function PhoneTabBar({ activeRouteName }: TabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -49,14 +48,13 @@ export function PhoneTabBar({ activeRouteName }: TabBarProps): ReactNode {
           >
             <Icon name={tab.icon} size={21} tone={tone} />
             <AppText
-              variant="caption"
+              variant={isCompact ? 'compact' : 'caption'}
               tone={tone}
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.15}
               className="max-w-full min-w-9"
-              style={[isCompact && COMPACT_LABEL_STYLE]}
             >
               {t(tab.labelKey)}
             </AppText>

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
-/** Window width per character. With less, the title has a fixed smaller size, since iOS ignores `minimumFontScale`. */
-const MIN_POINTS_PER_CHARACTER = 22;
+const TITLE_CHARACTER_WIDTH = 15;
+/** The width of the page padding and two actions. */
+const RESERVED_WIDTH = 134;
 /** A preset's name can be in any script, and is truncated at its own end. */
 const TITLE_STYLE = { writingDirection: 'auto' } as const;
 
@@ -16,11 +17,20 @@ export interface ScreenHeaderProps {
   subtitle?: ReactNode;
   /** Round buttons at the end of the header. */
   actions?: ReactNode;
+  /** Draws a small, muted title. */
+  isDim?: boolean;
 }
 
-export function ScreenHeader({ title, titleAccessory, subtitle, actions }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  titleAccessory,
+  subtitle,
+  actions,
+  isDim = false,
+}: ScreenHeaderProps): ReactNode {
   const { width, height } = useWindowLayout();
-  const isFitted = title.length * MIN_POINTS_PER_CHARACTER <= Math.min(width, height);
+  // iOS ignores `minimumFontScale`, so a long title gets a smaller variant instead of shrinking to fit.
+  const isFitted = !isDim && title.length * TITLE_CHARACTER_WIDTH <= Math.min(width, height) - RESERVED_WIDTH;
 
   return (
     <View className="min-h-13 flex-row items-center gap-2">
@@ -31,6 +41,7 @@ export function ScreenHeader({ title, titleAccessory, subtitle, actions }: Scree
             className="shrink"
             style={TITLE_STYLE}
             variant={isFitted ? 'title' : 'heading'}
+            tone={isDim ? 'muted' : 'text'}
             numberOfLines={1}
             adjustsFontSizeToFit={isFitted}
             minimumFontScale={0.7}

@@ -16,6 +16,8 @@ const MAX_RADIUS = 102;
 /** Room for the color names beside and above the arc. */
 const SIDE_MARGIN = 60;
 const TOP_MARGIN = 42;
+/** In a smaller dial, the color name does not fit between the labels of the arc's ends and sits below them. */
+const INLINE_NAME_MIN_RADIUS = 84;
 const ORB_RADIUS_RATIO = 0.48;
 
 interface ColorDialProps {
@@ -56,7 +58,7 @@ export function ColorDial({ value, icon, onChange }: ColorDialProps): ReactNode 
         <View aria-hidden className="rounded-pill bg-card">
           <GlassOrb color={value} diameter={2 * orbRadius} icon={icon} />
         </View>
-        <View aria-hidden pointerEvents="none" className="pt-2.5">
+        <View aria-hidden pointerEvents="none" className={radius < INLINE_NAME_MIN_RADIUS ? 'pt-7' : 'pt-2.5'}>
           <AppText variant="heading" align="center" maxFontSizeMultiplier={1.4}>
             {colorText}
           </AppText>

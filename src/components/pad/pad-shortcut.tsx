@@ -6,17 +6,18 @@ import { Icon, type IconName } from '@/components/ui/icon';
 
 interface PadShortcutProps {
   icon: IconName;
+  hasIcon: boolean;
   label: string;
   /** Replaces `label` for screen readers. */
   spokenLabel: string;
   onPress(): void;
 }
 
-export function PadShortcut({ icon, label, spokenLabel, onPress }: PadShortcutProps): ReactNode {
+export function PadShortcut({ icon, hasIcon, label, spokenLabel, onPress }: PadShortcutProps): ReactNode {
   return (
-    <AppPressable aria-label={spokenLabel} className="h-11 shrink justify-end" onPress={onPress}>
-      <View className="rounded-pill bg-card h-9 flex-row items-center gap-1 ps-2 pe-2.5">
-        <Icon name={icon} size={16} tone="accent" />
+    <AppPressable aria-label={spokenLabel} className="h-11 min-w-11 shrink justify-end" onPress={onPress}>
+      <View className="rounded-pill bg-card h-9 flex-row items-center gap-1 px-2.5">
+        {hasIcon && <Icon name={icon} size={16} tone="accent" />}
         <AppText
           variant="caption"
           tone="muted"

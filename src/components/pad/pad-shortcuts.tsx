@@ -11,18 +11,22 @@ import { SaveShortcut } from './save-shortcut';
 export function PadShortcuts(): ReactNode {
   const { t } = useTranslation();
   const isMusicOn = useMixStore((state) => state.mix.music.on);
-  const hasRoomForSave = !(useWindowLayout().isCompact && isMusicOn);
+  const isModified = useMixStore((state) => state.isModified);
+  // A phone fits all four labels only without their icons.
+  const hasIcons = useWindowLayout().isTablet || !(isMusicOn && isModified);
 
   return (
-    <View className="flex-row justify-center gap-1.5">
+    <View className="flex-row justify-center gap-1">
       <PadShortcut
         icon="weather-night"
+        hasIcon={hasIcons}
         label={t('pad.bedside')}
         spokenLabel={t('pad.openPlayer')}
         onPress={() => router.navigate('/player')}
       />
       <PadShortcut
         icon="waveform"
+        hasIcon={hasIcons}
         label={t('visualizer.title')}
         spokenLabel={t('pad.openVisualizer')}
         onPress={() => router.navigate('/visualizer')}
@@ -30,12 +34,13 @@ export function PadShortcuts(): ReactNode {
       {isMusicOn && (
         <PadShortcut
           icon="music-note"
+          hasIcon={hasIcons}
           label={t('tabs.music')}
           spokenLabel={t('pad.openMusic')}
           onPress={() => router.navigate('/music')}
         />
       )}
-      {hasRoomForSave && <SaveShortcut />}
+      <SaveShortcut hasIcon={hasIcons} />
     </View>
   );
 }

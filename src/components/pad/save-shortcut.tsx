@@ -6,8 +6,12 @@ import { useMixStore, usePresetsStore } from '@/hooks/use-stores';
 import { isMixEmpty } from '@/models/mix';
 import { PadShortcut } from './pad-shortcut';
 
+interface SaveShortcutProps {
+  hasIcon: boolean;
+}
+
 /** Offers to save the mix while it has unsaved changes. */
-export function SaveShortcut(): ReactNode {
+export function SaveShortcut({ hasIcon }: SaveShortcutProps): ReactNode {
   const { t } = useTranslation();
   const hasUnsavedChanges = useMixStore((state) => state.isModified && !isMixEmpty(state.mix));
   const loadPresets = usePresetsStore((state) => state.loadPresets);
@@ -23,6 +27,7 @@ export function SaveShortcut(): ReactNode {
       {hasUnsavedChanges && (
         <PadShortcut
           icon="bookmark-plus-outline"
+          hasIcon={hasIcon}
           label={t('common.save')}
           spokenLabel={t('presets.saveTitle')}
           onPress={handlePress}

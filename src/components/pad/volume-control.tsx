@@ -16,7 +16,7 @@ export function VolumeControl(): ReactNode {
   const updateOutput = useOutputStore((state) => state.updateOutput);
 
   return (
-    <View className="min-w-24 flex-1 flex-row items-center gap-1">
+    <View className="min-w-20 flex-1 flex-row items-center gap-1">
       <Icon name={volume === 0 ? 'volume-off' : selectByFraction(VOLUME_ICONS, volume)} tone="muted" />
       <View className="flex-1">
         <Slider

@@ -16,6 +16,7 @@ const VARIANTS = {
   label: { weight: '600', metrics: { fontSize: 14, lineHeight: 19 } },
   description: { weight: '500', metrics: { fontSize: 13, lineHeight: 18 } },
   caption: { weight: '600', metrics: { fontSize: 12, lineHeight: 16 } },
+  compact: { weight: '600', metrics: { fontSize: 10.5, lineHeight: 14 } },
   overline: { weight: '600', metrics: { fontSize: 12, lineHeight: 16, letterSpacing: 0.7 } },
 } satisfies Record<string, { weight: FontWeight; metrics: TextStyle }>;
 

@@ -13,9 +13,10 @@ const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 /** Options as icons above their labels, in one row or, when they do not fit, in three columns. */
 export function TileGroup<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const { isCompact } = useWindowLayout();
   const isSingleRow = options.length <= MAX_SINGLE_ROW_COUNT && fontScale <= MAX_SINGLE_ROW_FONT_SCALE;
   // On a small phone, the longer labels need more than an equal share of the row.
-  const rowTileClassName = useWindowLayout().isCompact ? 'min-w-11 shrink' : 'shrink basis-1/5';
+  const rowTileClassName = isCompact ? 'min-w-11 shrink' : 'shrink basis-1/5';
 
   return (
     <View
@@ -40,7 +41,7 @@ export function TileGroup<Value extends string>({ label, options, value, onChang
           >
             {option.icon && <Icon name={option.icon} size={22} tone={tone} />}
             <AppText
-              variant="caption"
+              variant={isCompact && isSingleRow ? 'compact' : 'caption'}
               tone={tone}
               align="center"
               numberOfLines={1}

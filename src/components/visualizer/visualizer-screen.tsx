@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NightScreen } from '@/components/layout/night-screen';
-import { AppText } from '@/components/ui/app-text';
+import { ScreenHeader } from '@/components/layout/screen-header';
 import { IconButton } from '@/components/ui/icon-button';
 import { useContentInsets } from '@/hooks/use-content-insets';
 import { useKeepScreenOn } from '@/hooks/use-keep-screen-on';
@@ -20,19 +20,13 @@ export function VisualizerScreen(): ReactNode {
 
   return (
     <NightScreen>
-      <View
-        className="flex-row items-center gap-3 opacity-75"
-        style={{ paddingLeft: insets.left, paddingRight: insets.right }}
-      >
-        <View className="flex-1">
-          <AppText role="heading" variant="heading" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {source ? getSourceName(source, t) : t('visualizer.title')}
-          </AppText>
-          <AppText variant="description" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {description}
-          </AppText>
-        </View>
-        <IconButton label={t('common.close')} icon="close" onPress={closeScreen} />
+      <View className="opacity-75" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+        <ScreenHeader
+          isDim
+          title={source ? getSourceName(source, t) : t('visualizer.title')}
+          subtitle={description}
+          actions={<IconButton label={t('common.close')} icon="close" onPress={closeScreen} />}
+        />
       </View>
       <Visualizer isDim />
     </NightScreen>

@@ -25,6 +25,7 @@ export async function capturePad(app) {
   await captureDrag(app);
 
   await playMix(app, FULL_MIX, LONGEST_NAME);
+  await app.setStoreState('mix', { isModified: true });
   await app.captureScreen('pad-full');
   await captureNodeList(app, 'pad-list-full');
 }

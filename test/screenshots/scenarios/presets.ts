@@ -22,6 +22,11 @@ export async function capturePresets(app) {
   await app.captureScreen('presets-category');
   await app.pressControl('radio', 'presets.categories.all');
 
+  const starterName = await app.page.evaluate(() => lullglass.runtime.i18n.t('starters.deepSleep'));
+  await app.pressControl('button', 'presets.options', { name: starterName });
+  await app.captureScreen('presets-starter-options');
+  await app.closeSheet();
+
   for (const [index, name] of SAVED_NAMES.entries()) await savePreset(app, name, STARTER_PRESETS[index].mix);
   await savePreset(app, 'Cabin in the rain', TYPICAL_MIX);
   await app.page.getByRole('button', { name: 'Cabin in the rain', exact: true }).click();
@@ -62,6 +67,12 @@ export async function captureImport(app) {
 
   await openIncomingFile(app, '{');
   await app.captureScreen('import-invalid');
+
+  await app.page.evaluate(() => {
+    lullglass.runtime.services.files.openFile = () => new Promise(() => {});
+  });
+  await openIncomingFile(app, '');
+  await app.captureScreen('import-loading');
 }
 
 export async function capturePresetErrors(app) {

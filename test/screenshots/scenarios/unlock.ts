@@ -1,8 +1,18 @@
 import { createUnpaidEntitlement, TRIAL_SECONDS } from '@/models/entitlement';
 
+function setBillingOutcome(app, billingOutcome) {
+  return app.page.evaluate((outcome) => lullglass.billing.setOutcome(outcome), billingOutcome);
+}
+
 async function openUnlock(app, billingOutcome) {
-  await app.page.evaluate((outcome) => lullglass.billing.setOutcome(outcome), billingOutcome);
+  await setBillingOutcome(app, billingOutcome);
   await app.openScreen('/unlock');
+}
+
+async function startPurchase(app, billingOutcome) {
+  await app.callStore('toast', 'dismissToast');
+  await setBillingOutcome(app, billingOutcome);
+  await app.pressControl('button', 'unlock.lifetime.action', { price: '$29.99' });
 }
 
 export async function captureUnlock(app) {
@@ -18,8 +28,13 @@ export async function captureUnlock(app) {
   await app.setStoreState('entitlement', createUnpaidEntitlement(TRIAL_SECONDS));
   await app.captureScreen('unlock-expired');
 
-  await app.page.evaluate(() => lullglass.billing.setOutcome('timeout'));
-  await app.pressControl('button', 'unlock.lifetime.action', { price: '$29.99' });
+  await app.pressControl('button', 'unlock.restore');
+  await app.captureScreen('unlock-nothing-to-restore');
+
+  await startPurchase(app, 'cancelled');
+  await app.captureScreen('unlock-cancelled');
+
+  await startPurchase(app, 'timeout');
   await app.captureScreen('unlock-purchasing');
 
   await app.openScreen('/');
