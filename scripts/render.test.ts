@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 import { WaveFile } from 'wavefile';
 import streamPreset from '../test/fixtures/presets/stream.noisepreset.json';
 import { renderScene } from './audio/scene';
@@ -43,7 +43,7 @@ function runRender(...commandArguments) {
   });
 }
 
-it('writes 48 kHz float stereo of the requested length, with the slope of the preset', () => {
+test('writes 48 kHz float stereo of the requested length, with the slope of the preset', () => {
   runRender(presetPath, outputPath, '--seconds', '7.3');
 
   const file = new WaveFile(readFileSync(outputPath));
@@ -53,14 +53,14 @@ it('writes 48 kHz float stereo of the requested length, with the slope of the pr
   expect(Math.abs(measureSlopeDbPerOctave(left) + 6)).toBeLessThan(0.3);
 });
 
-it('declares the length of the file in its RIFF header', () => {
+test('declares the length of the file in its RIFF header', () => {
   runRender(presetPath, outputPath, '--seconds', '1.5');
 
   const bytes = readFileSync(outputPath);
   expect(new WaveFile(bytes).chunkSize).toBe(bytes.length - 8);
 });
 
-it('applies the seed and the mode', () => {
+test('applies the seed and the mode', () => {
   runRender(presetPath, outputPath, '--seconds', '0.08', '--seed', '9', '--mode', 'spatial');
 
   const expected = renderScene({ ...BROWN_PRESET, output: { mode: 'spatial' } }, 0.08, { seed: 9 });
@@ -68,7 +68,7 @@ it('applies the seed and the mode', () => {
   expect(right.subarray(1000)).toEqual(expected.right.subarray(1000).map(Math.fround));
 });
 
-it('exits with status 1 and the cause for an invalid preset', () => {
+test('exits with status 1 and the cause for an invalid preset', () => {
   writeFileSync(presetPath, JSON.stringify({ ...BROWN_PRESET, nodes: [{ ...BROWN_NODE, env: 'traffic' }] }));
 
   expect(runRender(presetPath, outputPath)).toMatchObject({
@@ -78,7 +78,7 @@ it('exits with status 1 and the cause for an invalid preset', () => {
   expect(existsSync(outputPath)).toBe(false);
 });
 
-it.each([
+test.each([
   ['--seconds', '0'],
   ['--mode', 'surround'],
 ])('rejects %s %s', (option, value) => {
@@ -88,7 +88,7 @@ it.each([
   });
 });
 
-it('refuses to overwrite the preset file', () => {
+test('refuses to overwrite the preset file', () => {
   expect(runRender(presetPath, presetPath).status).toBe(1);
   expect(JSON.parse(readFileSync(presetPath, 'utf8'))).toEqual(BROWN_PRESET);
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { applyScene, renderScene, renderSeconds, startScene } from '../scripts/audio/scene';
 import { measurePeak, measureRmsDb } from '../scripts/audio/statistics';
 import { SAMPLE_RATE } from '../scripts/audio/stereo-audio';
@@ -20,7 +20,7 @@ function renderWithSpectrum(synth, scene, seconds) {
 }
 
 describe('parity', () => {
-  it.each(PARITY_SCENES)('renders scene %# identically as TypeScript and as both WebAssembly builds', (scene) => {
+  test.each(PARITY_SCENES)('renders scene %# identically as TypeScript and as both WebAssembly builds', (scene) => {
     const expected = renderWithSpectrum(createSourceInstance(synthSource, SAMPLE_RATE, 7), scene, 1.5);
 
     for (const module of [loadSynthModule(), checkedModule]) {
@@ -40,7 +40,7 @@ describe('memory', () => {
     return new Int32Array(synth.memory.buffer).findLastIndex((word) => word !== 0);
   }
 
-  it('allocates nothing while rendering', () => {
+  test('allocates nothing while rendering', () => {
     const synth = startScene({});
 
     for (const scene of PARITY_SCENES) renderWithSpectrum(synth, scene, 5);
@@ -53,13 +53,13 @@ describe('sample rates', () => {
   const referenceDb = measureRmsDb(renderScene({ nodes: [{}] }, 4).left);
 
   describe.each([8000, 16000, 44100])('%i Hz', (sampleRate) => {
-    it('plays noise at the usual level', () => {
+    test('plays noise at the usual level', () => {
       const { left } = renderWithSpectrum(createSynthInstance(checkedModule, sampleRate, 1), { nodes: [{}] }, 4);
 
       expect(Math.abs(measureRmsDb(left) - referenceDb)).toBeLessThan(1.5);
     });
 
-    it('keeps every generator finite and in bounds', () => {
+    test('keeps every generator finite and in bounds', () => {
       const synth = createSynthInstance(checkedModule, sampleRate, 1);
 
       const peaks = PARITY_SCENES.map((scene) => measurePeak(renderWithSpectrum(synth, scene, 1).left));
@@ -91,15 +91,15 @@ describe('invalid parameters', () => {
     const { synth, left } = renderInvalidParameters(seed);
     const status = synth.status.slice();
 
-    it('keeps the output finite and limited', () => {
+    test('keeps the output finite and limited', () => {
       expect(measurePeak(left)).toBeLessThan(0.9);
     });
 
-    it('keeps the status finite', () => {
+    test('keeps the status finite', () => {
       expect(status.every(Number.isFinite)).toBe(true);
     });
 
-    it('recovers with valid parameters', () => {
+    test('recovers with valid parameters', () => {
       synth.parameters.fill(0);
       synth.parameters[Parameter.TimerSerial] = 1234;
       applyScene(synth, { nodes: [{}] });
@@ -111,7 +111,7 @@ describe('invalid parameters', () => {
 });
 
 describe('frame counters', () => {
-  it.each([
+  test.each([
     ['a node', { nodes: [{}] }, SAMPLE_RATE],
     ['music', { music: { on: true } }, SAMPLE_RATE],
     ['an empty mix', {}, 0],
@@ -127,7 +127,7 @@ describe('frame counters', () => {
     expect(synth.status[Status.AudibleFrameCount]).toBe(expectedFrameCount);
   });
 
-  it('count no audible frame while paused', () => {
+  test('count no audible frame while paused', () => {
     const synth = startScene({ nodes: [{}] });
 
     applyParameterValues(synth, { Playing: 0 });

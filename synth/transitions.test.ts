@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { measureMomentaryLoudnessLufs } from '../scripts/audio/loudness';
 import { applyScene, renderSeconds, startScene } from '../scripts/audio/scene';
 import { measurePeak } from '../scripts/audio/statistics';
@@ -34,7 +34,7 @@ function renderSteps(intervalSeconds, applyStep) {
   );
 }
 
-it('detects a gain step of 1%', () => {
+test('detects a gain step of 1%', () => {
   const { left } = renderSteps(0.2, () => {});
   const stepIndex = left.findIndex((sample) => sample > 0.1);
 
@@ -45,7 +45,7 @@ it('detects a gain step of 1%', () => {
 
 const SPATIAL = { mode: 'spatial' };
 
-it.each([
+test.each([
   ['level', { node: { level: 0 } }, {}],
   ['tilt', {}, { node: { tilt: 1 } }],
   ['color', {}, { node: { color: 0.4 } }],
@@ -74,7 +74,7 @@ it.each([
   expect(measureClickDbfs(left)).toBeLessThan(MAX_CLICK_DBFS);
 });
 
-it.each([0.003, 0.05, 0.3, 0.7, 1.5])('loads a preset every %f s without a click', (intervalSeconds) => {
+test.each([0.003, 0.05, 0.3, 0.7, 1.5])('loads a preset every %f s without a click', (intervalSeconds) => {
   const synth = startScene(createScene({ output: SPATIAL }));
 
   const { left } = renderSeconds(synth, 5, (seconds) => {
@@ -85,7 +85,7 @@ it.each([0.003, 0.05, 0.3, 0.7, 1.5])('loads a preset every %f s without a click
   expect(measureClickDbfs(left)).toBeLessThan(MAX_CLICK_DBFS);
 });
 
-it.each([0.1, 0.5])('pauses and plays every %f s without a click', (intervalSeconds) => {
+test.each([0.1, 0.5])('pauses and plays every %f s without a click', (intervalSeconds) => {
   const { left } = renderSteps(intervalSeconds, (synth, index) =>
     applyParameterValues(synth, {
       Playing: 1 - (index % 2),
@@ -97,7 +97,7 @@ it.each([0.1, 0.5])('pauses and plays every %f s without a click', (intervalSeco
   expect(measureClickDbfs(left)).toBeLessThan(MAX_CLICK_DBFS);
 });
 
-it.each([
+test.each([
   ['color', { color: 0, tilt: -1 }, { color: 1, tilt: 1 }],
   ['the color of a narrow band', { color: 0, width: 0 }, { color: 1, width: 0 }],
   ['the width of dark noise', { color: 0.2, width: 0 }, { color: 0.2, width: 1 }],

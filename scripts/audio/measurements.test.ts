@@ -1,5 +1,5 @@
 import { Random } from '@synth/dsp/random';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { MAX_CLICK_FREE_RATIO, measureClickRatio, measureRepetition } from './defects';
 import { measureLoudnessLufs } from './loudness';
 import { getBandPowerDb, measurePowerSpectrum, measureSlopeDbPerOctave } from './spectrum';
@@ -17,25 +17,25 @@ function createNoise(seconds = 2) {
   return samples;
 }
 
-it('measures a full-scale 997 Hz sine in one channel as -3.01 LUFS', () => {
+test('measures a full-scale 997 Hz sine in one channel as -3.01 LUFS', () => {
   expect(measureLoudnessLufs([createSine(997)])).toBeCloseTo(-3.01, 2);
 });
 
-it('gates silence out of the loudness', () => {
+test('gates silence out of the loudness', () => {
   expect(measureLoudnessLufs([createSine(997, 10).fill(0, 5 * SAMPLE_RATE)])).toBeCloseTo(-3.1, 1);
 });
 
-it('measures the power of a sine in its band', () => {
+test('measures the power of a sine in its band', () => {
   expect(getBandPowerDb(measurePowerSpectrum(createSine(1000)), 900, 1100)).toBeCloseTo(-3.01, 2);
 });
 
-it('measures differentiated white noise as 6 dB per octave', () => {
+test('measures differentiated white noise as 6 dB per octave', () => {
   const noise = createNoise(5);
 
   expect(measureSlopeDbPerOctave(noise.subarray(1).map((sample, index) => sample - noise[index]))).toBeCloseTo(6, 0);
 });
 
-it('finds a click only where a sine has a step', () => {
+test('finds a click only where a sine has a step', () => {
   const sine = createSine(200);
 
   expect(measureClickRatio(sine)).toBeLessThan(MAX_CLICK_FREE_RATIO);
@@ -44,7 +44,7 @@ it('finds a click only where a sine has a step', () => {
   );
 });
 
-it('finds repetition only where noise is looped', () => {
+test('finds repetition only where noise is looped', () => {
   expect(measureRepetition(createNoise())).toBeLessThan(0.03);
   expect(measureRepetition(createNoise().copyWithin(SAMPLE_RATE, 0))).toBeGreaterThan(0.4);
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { LANGUAGES } from '@/constants/languages';
 import { createI18n } from './create-i18n';
 
@@ -46,7 +46,7 @@ function getEnglishText(key) {
 describe.each(LANGUAGES)('the %s catalog', (language) => {
   const messages = loadMessages(language);
 
-  it('has exactly the CLDR plural forms of its language', () => {
+  test('has exactly the CLDR plural forms of its language', () => {
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
     const expectedKeys = [...getBaseKeys(getPluralMessages(englishMessages))].flatMap((baseKey) =>
       pluralCategories.map((category) => `${baseKey}_${category}`),
@@ -55,7 +55,7 @@ describe.each(LANGUAGES)('the %s catalog', (language) => {
     expect(new Set(getPluralMessages(messages).map(({ key }) => key))).toEqual(new Set(expectedKeys));
   });
 
-  it('has no blank message', () => {
+  test('has no blank message', () => {
     expect(messages.filter(({ text }) => text.trim() === '')).toEqual([]);
   });
 });
@@ -64,27 +64,27 @@ describe.each(LANGUAGES.filter((language) => language !== 'en'))('the %s transla
   const messages = loadMessages(language);
   const identicalMessages = messages.filter(({ key, text }) => text === getEnglishText(key));
 
-  it('has the English keys', () => {
+  test('has the English keys', () => {
     expect(getBaseKeys(messages)).toEqual(getBaseKeys(englishMessages));
   });
 
-  it('has the English placeholders in each message', () => {
+  test('has the English placeholders in each message', () => {
     for (const { key, text } of messages) {
       expect(getPlaceholders(text), key).toEqual(getPlaceholders(getEnglishText(key)));
     }
   });
 
-  it('keeps the app name untranslated', () => {
+  test('keeps the app name untranslated', () => {
     const appNameMessages = messages.filter(({ key }) => getEnglishText(key).includes('Lullglass'));
 
     expect(appNameMessages.filter(({ text }) => !text.includes('Lullglass'))).toEqual([]);
   });
 
-  it('leaves no phrase in English', () => {
+  test('leaves no phrase in English', () => {
     expect(identicalMessages.filter(({ text }) => countWords(text) >= MIN_PHRASE_WORD_COUNT)).toEqual([]);
   });
 
-  it('shares few labels with English', () => {
+  test('shares few labels with English', () => {
     expect(identicalMessages.length / messages.length).toBeLessThan(MAX_IDENTICAL_FRACTION);
   });
 });

@@ -1,18 +1,18 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { LANGUAGES } from '@/constants/languages';
 import { createFormatter } from '@/utils/formatter';
 import { createI18n } from './create-i18n';
 
 const LEFT_TO_RIGHT_MARK = '\u200e';
 
-it('loads only the current catalog and the English fallback', async () => {
+test('loads only the current catalog and the English fallback', async () => {
   const i18n = createI18n();
   await i18n.changeLanguage('pt-BR');
 
   expect(LANGUAGES.filter((language) => i18n.hasResourceBundle(language, 'translation'))).toEqual(['en', 'pt-BR']);
 });
 
-it.each([
+test.each([
   [1, 'Не удалось прочитать 1 микс.'],
   [3, 'Не удалось прочитать 3 микса.'],
   [11, 'Не удалось прочитать 11 миксов.'],
@@ -23,7 +23,7 @@ it.each([
   expect(t('presets.unreadable', { count })).toBe(expected);
 });
 
-it('keeps the sign to the left of the digits in Arabic', async () => {
+test('keeps the sign to the left of the digits in Arabic', async () => {
   const t = await createI18n().changeLanguage('ar');
   const { formatNumber, formatSignedNumber } = createFormatter('ar', t, null);
 

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { FakeSystem } from '../../test/fakes/fake-system';
 import { restartRuntime, startRuntime } from '../../test/support/start-runtime';
 
@@ -8,7 +8,7 @@ function startRuntimeWithDeviceLanguage(languageTag) {
   return startRuntime({ system });
 }
 
-it.each([
+test.each([
   ['zh-TW', '儲存'],
   ['zh-CN', '保存'],
   ['pt-PT', 'Salvar'],
@@ -20,7 +20,7 @@ it.each([
   expect(i18n.t('common.save')).toBe(expected);
 });
 
-it('follows a device language that changed while the app was in the background', async () => {
+test('follows a device language that changed while the app was in the background', async () => {
   const { i18n, services } = await startRuntimeWithDeviceLanguage('en-US');
   services.system.setForeground(false);
   services.system.languageTags = ['fr-CA'];
@@ -29,14 +29,14 @@ it('follows a device language that changed while the app was in the background',
   expect(i18n.t('common.save')).toBe('Enregistrer');
 });
 
-it('applies a chosen language synchronously', async () => {
+test('applies a chosen language synchronously', async () => {
   const { i18n, stores } = await startRuntime();
   stores.prefs.getState().updatePrefs({ language: 'sv' });
 
   expect(i18n.t('common.save')).toBe('Spara');
 });
 
-it('prefers the chosen language to the device language after a restart', async () => {
+test('prefers the chosen language to the device language after a restart', async () => {
   const runtime = await startRuntime();
   runtime.stores.prefs.getState().updatePrefs({ language: 'ko' });
   const { i18n } = await restartRuntime(runtime);

@@ -16,28 +16,28 @@ function getInheritedDirection(element) {
   return StyleSheet.flatten(element.props.style)?.direction ?? getInheritedDirection(element.parent);
 }
 
-it('translates the open screen', async () => {
+test('translates the open screen', async () => {
   await renderApp('/settings');
   await chooseLanguage('Deutsch');
 
   expect(screen.getByRole('button', { name: /^Sprache/ })).toBeOnTheScreen();
 });
 
-it('keeps the sound playing', async () => {
+test('keeps the sound playing', async () => {
   const { services } = await renderApp('/settings', { prepareState: playRain });
   await chooseLanguage('Deutsch');
 
   expect(services.engine).toMatchObject({ isRunning: true, fadeOutSeconds: null });
 });
 
-it('translates the lock-screen text', async () => {
+test('translates the lock-screen text', async () => {
   const { services } = await renderApp('/settings', { prepareState: playRain });
   await chooseLanguage('日本語');
 
   expect(services.engine.nowPlaying).toEqual({ title: '雨', subtitle: 'Lullglass' });
 });
 
-it.each([
+test.each([
   ['العربية', 'rtl'],
   ['Deutsch', 'ltr'],
 ])('lays out %s in the %s direction', async (languageName, expectedDirection) => {

@@ -1,11 +1,11 @@
-import { afterEach, expect, it, vi } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { getNextClockTimeMs } from './sleep-timer';
 
 const SEVEN_AM_MINUTES = 7 * 60;
 
 afterEach(() => vi.unstubAllEnvs());
 
-it.each([
+test.each([
   ['later the same day', '2027-01-10T01:00', 6],
   ['after midnight', '2027-01-10T23:00', 8],
   ['the next day when it is that time now', '2027-01-10T07:00', 24],

@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { startRuntime } from '../../test/support/start-runtime';
 
 async function startRainRuntime() {
@@ -7,20 +7,20 @@ async function startRainRuntime() {
   return { ...runtime, nodeId, engine: runtime.services.engine };
 }
 
-it('describes an unsaved mix', async () => {
+test('describes an unsaved mix', async () => {
   const { engine } = await startRainRuntime();
 
   expect(engine.nowPlaying).toEqual({ title: 'Rain', subtitle: 'Lullglass' });
 });
 
-it('follows the language', async () => {
+test('follows the language', async () => {
   const { engine, stores } = await startRainRuntime();
   stores.prefs.getState().updatePrefs({ language: 'de' });
 
   expect(engine.nowPlaying.title).toBe('Regen');
 });
 
-it('does not update the system controls for an edit that keeps the text', async () => {
+test('does not update the system controls for an edit that keeps the text', async () => {
   const { engine, stores, nodeId } = await startRainRuntime();
   const setNowPlaying = vi.spyOn(engine, 'setNowPlaying');
   stores.mix.getState().updateNode(nodeId, { level: 0.2 });

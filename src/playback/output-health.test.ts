@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { AUDIBLE_LEVEL_DB, flushCommands, startPlayingRuntime } from '../../test/support/start-host-runtime';
 import { RETRY_DELAY_TICKS } from './output-health';
 
@@ -11,7 +11,7 @@ async function startRecoveringRuntime() {
   return { ...app, startOutput };
 }
 
-it.each(['configurationChanged', 'streamFailed', 'synthesizerTrapped'])('fades in again after %s', async (reason) => {
+test.each(['configurationChanged', 'streamFailed', 'synthesizerTrapped'])('fades in again after %s', async (reason) => {
   const app = await startPlayingRuntime();
   app.host.stopWithReason(reason);
   await flushCommands();
@@ -20,13 +20,13 @@ it.each(['configurationChanged', 'streamFailed', 'synthesizerTrapped'])('fades i
   expect(app.renderLevelDb(2)).toBeGreaterThan(AUDIBLE_LEVEL_DB);
 });
 
-it('does not display as playing between retries', async () => {
+test('does not display as playing between retries', async () => {
   const app = await startRecoveringRuntime();
 
   expect(app.getPlaybackState()).toMatchObject({ status: 'recovering', isPlaying: false });
 });
 
-it('retries on ticks until the output opens', async () => {
+test('retries on ticks until the output opens', async () => {
   const app = await startRecoveringRuntime();
   app.host.isOutputBroken = false;
   await app.advanceSeconds(3);
@@ -34,7 +34,7 @@ it('retries on ticks until the output opens', async () => {
   expect(app.renderLevelDb()).toBeGreaterThan(AUDIBLE_LEVEL_DB);
 });
 
-it('releases the host after the last retry', async () => {
+test('releases the host after the last retry', async () => {
   const app = await startRecoveringRuntime();
   await app.advanceSeconds(300);
 
@@ -42,14 +42,14 @@ it('releases the host after the last retry', async () => {
   expect(app.getDeviceState().isIntended).toBe(false);
 });
 
-it('reports the failure after the last retry', async () => {
+test('reports the failure after the last retry', async () => {
   const app = await startRecoveringRuntime();
   await app.advanceSeconds(300);
 
   expect(app.getPlaybackState().lastStop.cause).toBe('audioFailed');
 });
 
-it('abandons a retry that a suspension delayed for hours', async () => {
+test('abandons a retry that a suspension delayed for hours', async () => {
   const app = await startRecoveringRuntime();
   app.host.isOutputBroken = false;
   vi.setSystemTime(new Date(2027, 0, 11, 7, 0));
@@ -59,7 +59,7 @@ it('abandons a retry that a suspension delayed for hours', async () => {
   expect(app.getToast().message).toMatch(/11:00\sPM/);
 });
 
-it('stops restarting a synthesizer that traps after every start', async () => {
+test('stops restarting a synthesizer that traps after every start', async () => {
   const app = await startPlayingRuntime();
   for (let second = 0; second < 100; second++) {
     app.host.stopWithReason('synthesizerTrapped');
@@ -69,7 +69,7 @@ it('stops restarting a synthesizer that traps after every start', async () => {
   expect(app.getPlaybackState()).toMatchObject({ status: 'paused', lastStop: { cause: 'audioFailed' } });
 });
 
-it.each([
+test.each([
   ['configurationChanged', 1],
   ['streamFailed', 10],
 ])('recovers at once from any number of %s events %i s apart', async (reason, intervalSeconds) => {
@@ -82,7 +82,7 @@ it.each([
   }
 });
 
-it('restarts a stream that stalls without an event', async () => {
+test('restarts a stream that stalls without an event', async () => {
   const app = await startPlayingRuntime();
   app.host.isStalled = true;
   await app.advanceSeconds(4);
@@ -90,7 +90,7 @@ it('restarts a stream that stalls without an event', async () => {
   expect(app.renderLevelDb()).toBeGreaterThan(AUDIBLE_LEVEL_DB);
 });
 
-it('stops a stream that stalls during a pause fade', async () => {
+test('stops a stream that stalls during a pause fade', async () => {
   const app = await startPlayingRuntime();
   app.host.isStalled = true;
   app.playback.pausePlayback();
@@ -99,7 +99,7 @@ it('stops a stream that stalls during a pause fade', async () => {
   expect(app.getDeviceState().isIntended).toBe(false);
 });
 
-it('does not mistake a burst of queued ticks for a stall', async () => {
+test('does not mistake a burst of queued ticks for a stall', async () => {
   const app = await startPlayingRuntime();
   const startOutput = vi.spyOn(app.host, 'startOutput');
   app.renderLevelDb(10);

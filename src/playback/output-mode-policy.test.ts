@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { TRACKING_EARBUDS, WIRED_HEADPHONES } from '../../test/fakes/audio-routes';
 import { flushCommands, startHostRuntime, startPlayingRuntime } from '../../test/support/start-host-runtime';
 import { restartRuntime } from '../../test/support/start-runtime';
@@ -7,7 +7,7 @@ function getMode(app) {
   return app.stores.output.getState().mode;
 }
 
-it.each([
+test.each([
   ['WH-1000XM5', 'spatial'],
   ["Oscar's AirPods", 'spatial'],
   ['Echo Buds', 'spatial'],
@@ -21,7 +21,7 @@ it.each([
   expect(getMode(app)).toBe(expectedMode);
 });
 
-it('follows a route that changed without an event while the app was suspended', async () => {
+test('follows a route that changed without an event while the app was suspended', async () => {
   const app = await startHostRuntime();
   app.services.system.setForeground(false);
   app.host.device.setState({ route: WIRED_HEADPHONES });
@@ -31,7 +31,7 @@ it('follows a route that changed without an event while the app was suspended', 
   expect(getMode(app)).toBe('spatial');
 });
 
-it('follows the route again when Automatic is switched on', async () => {
+test('follows the route again when Automatic is switched on', async () => {
   const app = await startHostRuntime({ route: WIRED_HEADPHONES });
   app.playback.selectOutputMode('stereo');
   app.playback.setAutomaticOutputMode(true);
@@ -39,7 +39,7 @@ it('follows the route again when Automatic is switched on', async () => {
   expect(app.stores.output.getState()).toMatchObject({ mode: 'spatial', modeUserSet: false });
 });
 
-it('falls back to spatial with a message when head tracking is unavailable', async () => {
+test('falls back to spatial with a message when head tracking is unavailable', async () => {
   const app = await startHostRuntime({ route: WIRED_HEADPHONES });
   app.playback.selectOutputMode('headTracked');
 
@@ -47,7 +47,7 @@ it('falls back to spatial with a message when head tracking is unavailable', asy
   expect(app.getToast().message).toBe("Head tracking isn't available");
 });
 
-it('falls back to spatial with a message when head tracking is lost', async () => {
+test('falls back to spatial with a message when head tracking is lost', async () => {
   const app = await startPlayingRuntime({ route: TRACKING_EARBUDS });
   app.playback.selectOutputMode('headTracked');
   app.host.changeRoute(WIRED_HEADPHONES);
@@ -56,7 +56,7 @@ it('falls back to spatial with a message when head tracking is lost', async () =
   expect(app.getToast().message).toBe("Head tracking isn't available");
 });
 
-it('reports the stop rather than the fallback when tracking headphones disconnect', async () => {
+test('reports the stop rather than the fallback when tracking headphones disconnect', async () => {
   const app = await startPlayingRuntime({ route: TRACKING_EARBUDS });
   app.playback.selectOutputMode('headTracked');
   app.host.disconnectDevice();
@@ -64,7 +64,7 @@ it('reports the stop rather than the fallback when tracking headphones disconnec
   expect(app.getToast().detail).toBe('Your headphones or speaker disconnected.');
 });
 
-it('restores head tracking when it becomes available after a launch', async () => {
+test('restores head tracking when it becomes available after a launch', async () => {
   const app = await startHostRuntime({ route: TRACKING_EARBUDS });
   app.playback.selectOutputMode('headTracked');
   const restartedApp = await restartRuntime(app);
@@ -74,7 +74,7 @@ it('restores head tracking when it becomes available after a launch', async () =
   expect(getMode(restartedApp)).toBe('headTracked');
 });
 
-it('switches the motion sensors with the mode', async () => {
+test('switches the motion sensors with the mode', async () => {
   const app = await startPlayingRuntime({ route: TRACKING_EARBUDS });
   app.playback.selectOutputMode('headTracked');
   expect(app.getDeviceState().isHeadTrackingEnabled).toBe(true);
@@ -83,7 +83,7 @@ it('switches the motion sensors with the mode', async () => {
   expect(app.getDeviceState().isHeadTrackingEnabled).toBe(false);
 });
 
-it.each([
+test.each([
   { route: TRACKING_EARBUDS, mode: 'spatial', expectedMode: 'headTracked' },
   { route: TRACKING_EARBUDS, mode: 'stereo', expectedMode: 'stereo' },
   { route: WIRED_HEADPHONES, mode: 'spatial', expectedMode: 'spatial' },

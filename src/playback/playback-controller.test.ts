@@ -1,6 +1,6 @@
 // Seeded random event sequences, through the production Engine and the synthesizer's transport.
 import fc from 'fast-check';
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { BUILT_IN_SPEAKER, WIRED_HEADPHONES, WIRELESS_SPEAKER } from '../../test/fakes/audio-routes';
 import { TransportAudioHost } from '../../test/fakes/transport-audio-host';
 import { flushCommands, startHostRuntime } from '../../test/support/start-host-runtime';
@@ -107,7 +107,7 @@ async function settleOutput(app) {
   return app.host.renderSeconds(0.02).left.some((sample) => sample !== 0);
 }
 
-it('outputs sound exactly when the model expects it, and displays that state', async () => {
+test('outputs sound exactly when the model expects it, and displays that state', async () => {
   const property = fc.asyncProperty(fc.array(eventNames, { maxLength: 30, size: 'max' }), async (names) => {
     const app = await startHostRuntime({ route: WIRED_HEADPHONES, host: new TransportAudioHost() });
     const model = { isSoundRequested: false, isInCall: false, isOutputBroken: false };
@@ -127,7 +127,7 @@ it('outputs sound exactly when the model expects it, and displays that state', a
   await fc.assert(property, { seed: SEED, numRuns: 1000 });
 });
 
-it('displays the real state and never starts the loudspeaker when events race with pending commands', async () => {
+test('displays the real state and never starts the loudspeaker when events race with pending commands', async () => {
   const burst = fc.array(fc.record({ name: eventNames, microtaskCount: fc.nat(16) }), { minLength: 1, maxLength: 4 });
   const property = fc.asyncProperty(fc.array(burst, { maxLength: 15, size: 'max' }), async (bursts) => {
     const app = await startHostRuntime({ route: WIRED_HEADPHONES, host: new TransportAudioHost() });

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { getRemainingSeconds } from '@/models/sleep-timer';
 import { AUDIBLE_LEVEL_DB, flushCommands, startPlayingRuntime } from '../../test/support/start-host-runtime';
 import { restartRuntime } from '../../test/support/start-runtime';
@@ -24,7 +24,7 @@ function renderUntilStopped(app, stepSeconds) {
 }
 
 describe('with JavaScript frozen', () => {
-  it.each([
+  test.each([
     [QUARTER_HOUR, 900],
     [UNTIL_11_01_PM, 59],
   ])('ends $kind within 1 s of its target and releases the host', async (choice, expectedSeconds) => {
@@ -35,7 +35,7 @@ describe('with JavaScript frozen', () => {
     expect(app.getDeviceState().isIntended).toBe(false);
   });
 
-  it('fades in equal dB steps from the full level', async () => {
+  test('fades in equal dB steps from the full level', async () => {
     const app = await startPlayingRuntime();
     const fullLevelDb = app.renderLevelDb(9);
     app.playback.startSleepTimer(UNTIL_11_01_PM);
@@ -48,7 +48,7 @@ describe('with JavaScript frozen', () => {
 });
 
 describe('during the fade', () => {
-  it.each(['extendSleepTimer', 'cancelSleepTimer'])('%s ramps back up', async (methodName) => {
+  test.each(['extendSleepTimer', 'cancelSleepTimer'])('%s ramps back up', async (methodName) => {
     const app = await startPlayingRuntime();
     const fullLevelDb = app.renderLevelDb(2);
     app.playback.startSleepTimer(UNTIL_11_01_PM);
@@ -60,7 +60,7 @@ describe('during the fade', () => {
     expect(Math.abs(app.renderLevelDb(2) - fullLevelDb)).toBeLessThan(1);
   });
 
-  it('keeps the remaining time and the level across a trap', async () => {
+  test('keeps the remaining time and the level across a trap', async () => {
     const app = await startTimerRuntime({ ...QUARTER_HOUR, fadeMinutes: 15 });
     app.renderLevelDb(118);
     const levelDb = app.renderLevelDb();
@@ -73,7 +73,7 @@ describe('during the fade', () => {
 });
 
 describe('a duration', () => {
-  it('holds during a pause', async () => {
+  test('holds during a pause', async () => {
     const app = await startTimerRuntime(QUARTER_HOUR);
     await app.advanceSeconds(10);
     app.playback.pausePlayback();
@@ -85,7 +85,7 @@ describe('a duration', () => {
     expect(app.getDisplayedSeconds()).toBeCloseTo(880, 0);
   });
 
-  it('is unaffected by a clock change', async () => {
+  test('is unaffected by a clock change', async () => {
     const app = await startTimerRuntime(QUARTER_HOUR);
     vi.setSystemTime(new Date(2027, 0, 11, 2, 0));
     await app.advanceSeconds(1);
@@ -95,7 +95,7 @@ describe('a duration', () => {
 });
 
 describe('a clock time', () => {
-  it('keeps counting during a pause', async () => {
+  test('keeps counting during a pause', async () => {
     const app = await startTimerRuntime(UNTIL_11_01_PM);
     app.playback.pausePlayback();
     await app.advanceSeconds(39);
@@ -105,7 +105,7 @@ describe('a clock time', () => {
     expect(renderUntilStopped(app, 1)).toHaveLength(20);
   });
 
-  it('follows a clock change', async () => {
+  test('follows a clock change', async () => {
     const app = await startTimerRuntime(UNTIL_7_AM);
     vi.setSystemTime(new Date(2027, 0, 11, 6, 59, 29));
     await app.advanceSeconds(1);
@@ -113,7 +113,7 @@ describe('a clock time', () => {
     expect(renderUntilStopped(app, 1)).toHaveLength(30);
   });
 
-  it('fades for 10 s when the clock jumps past it', async () => {
+  test('fades for 10 s when the clock jumps past it', async () => {
     const app = await startTimerRuntime(UNTIL_7_AM);
     vi.setSystemTime(new Date(2027, 0, 11, 8, 0));
     await app.advanceSeconds(1);
@@ -121,7 +121,7 @@ describe('a clock time', () => {
     expect(renderUntilStopped(app, 1)).toHaveLength(10);
   });
 
-  it('prevents the resume when it passes during a call', async () => {
+  test('prevents the resume when it passes during a call', async () => {
     const app = await startTimerRuntime(UNTIL_11_01_PM);
     app.host.beginInterruption();
     await app.advanceSeconds(70);
@@ -131,7 +131,7 @@ describe('a clock time', () => {
     expect(app.getDeviceState()).toMatchObject({ isRunning: false, isIntended: false });
   });
 
-  it('is cleared by Play after it passed during a pause', async () => {
+  test('is cleared by Play after it passed during a pause', async () => {
     const app = await startTimerRuntime(UNTIL_11_01_PM);
     app.playback.pausePlayback();
     await app.advanceSeconds(70);
@@ -149,19 +149,19 @@ describe('after expiry', () => {
     return app;
   }
 
-  it('reports the end', async () => {
+  test('reports the end', async () => {
     const app = await startExpiredTimerRuntime();
 
     expect(app.getToast()).toEqual({ message: expect.stringMatching(/11:01\sPM/), detail: 'Your sleep timer ended.' });
   });
 
-  it('removes the system controls', async () => {
+  test('removes the system controls', async () => {
     const app = await startExpiredTimerRuntime();
 
     expect(app.getDeviceState().hasControls).toBe(false);
   });
 
-  it('plays again at full level without a timer', async () => {
+  test('plays again at full level without a timer', async () => {
     const app = await startExpiredTimerRuntime();
     app.playback.startPlayback();
     await app.advanceSeconds(1);
@@ -171,7 +171,7 @@ describe('after expiry', () => {
   });
 });
 
-it('remembers the choice, but not the timer, across a restart', async () => {
+test('remembers the choice, but not the timer, across a restart', async () => {
   const { stores } = await restartRuntime(await startTimerRuntime(UNTIL_7_AM));
 
   expect(stores.playback.getState()).toMatchObject({ timerChoice: UNTIL_7_AM, timer: null });

@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { WIRED_HEADPHONES } from '../../test/fakes/audio-routes';
 import { flushCommands, startPlayingRuntime } from '../../test/support/start-host-runtime';
 import { restartRuntime } from '../../test/support/start-runtime';
@@ -21,34 +21,34 @@ async function getToastAfterRestart(app) {
   return (await restartRuntime(app)).stores.toast.getState().toast;
 }
 
-it('says when and why the sound stopped', async () => {
+test('says when and why the sound stopped', async () => {
   const app = await disconnectAtNight();
   app.services.system.setForeground(true);
 
   expect(app.getToast()).toEqual(DISCONNECTION_TOAST);
 });
 
-it('reports the stop at the next launch when the process ended first', async () => {
+test('reports the stop at the next launch when the process ended first', async () => {
   const app = await disconnectAtNight();
 
   expect(await getToastAfterRestart(app)).toEqual(DISCONNECTION_TOAST);
 });
 
-it('adds the day to a stop that is older than 24 hours', async () => {
+test('adds the day to a stop that is older than 24 hours', async () => {
   const app = await disconnectAtNight();
   vi.setSystemTime(new Date(2027, 0, 15));
 
   expect((await getToastAfterRestart(app)).message).toContain('(Jan 11)');
 });
 
-it('does not repeat a report that the user has seen', async () => {
+test('does not repeat a report that the user has seen', async () => {
   const app = await disconnectAtNight();
   app.services.system.setForeground(true);
 
   expect(await getToastAfterRestart(app)).toBeNull();
 });
 
-it('reports the minute in which a playing process was killed', async () => {
+test('reports the minute in which a playing process was killed', async () => {
   const app = await startPlayingRuntime();
   await app.advanceSeconds(70);
 
@@ -58,7 +58,7 @@ it('reports the minute in which a playing process was killed', async () => {
   });
 });
 
-it('does not report a pause', async () => {
+test('does not report a pause', async () => {
   const app = await startPlayingRuntime();
   app.host.stopWithReason('remotePause');
 
@@ -66,7 +66,7 @@ it('does not report a pause', async () => {
   expect(await getToastAfterRestart(app)).toBeNull();
 });
 
-it('withdraws the report when the sound resumes after a call', async () => {
+test('withdraws the report when the sound resumes after a call', async () => {
   const app = await startPlayingRuntime();
   app.host.beginInterruption();
   expect(app.getToast().detail).toBe('A call, an alarm or another app interrupted it.');

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { EMPTY_MIX } from '@/models/mix';
 import { BUILT_IN_SPEAKER, WIRED_HEADPHONES, WIRELESS_SPEAKER } from '../../test/fakes/audio-routes';
 import {
@@ -9,7 +9,7 @@ import {
 } from '../../test/support/start-host-runtime';
 
 describe('play and pause', () => {
-  it('fades a pause out before the host stops', async () => {
+  test('fades a pause out before the host stops', async () => {
     const app = await startPlayingRuntime();
     app.playback.pausePlayback();
 
@@ -18,7 +18,7 @@ describe('play and pause', () => {
     expect(app.getDeviceState()).toMatchObject({ isRunning: false, isIntended: false, hasControls: true });
   });
 
-  it('keeps playing when Play follows during the fade-out', async () => {
+  test('keeps playing when Play follows during the fade-out', async () => {
     const app = await startPlayingRuntime();
     app.playback.pausePlayback();
     app.renderLevelDb(0.1);
@@ -28,7 +28,7 @@ describe('play and pause', () => {
     expect(app.renderLevelDb()).toBeGreaterThan(AUDIBLE_LEVEL_DB);
   });
 
-  it('does not restart output on Play while playing', async () => {
+  test('does not restart output on Play while playing', async () => {
     const app = await startPlayingRuntime();
     const startOutput = vi.spyOn(app.host, 'startOutput');
     app.playback.startPlayback();
@@ -36,7 +36,7 @@ describe('play and pause', () => {
     expect(startOutput).not.toHaveBeenCalled();
   });
 
-  it('says what to do instead of playing an empty mix', async () => {
+  test('says what to do instead of playing an empty mix', async () => {
     const app = await startHostRuntime();
     app.stores.mix.getState().loadMix(EMPTY_MIX, null);
     app.playback.startPlayback();
@@ -46,7 +46,7 @@ describe('play and pause', () => {
     expect(app.getToast().detail).toBe('Tap the Pad to add a sound, or choose a preset.');
   });
 
-  it('stays paused and says so when the system refuses Play', async () => {
+  test('stays paused and says so when the system refuses Play', async () => {
     const app = await startHostRuntime();
     app.host.beginInterruption();
     app.playback.startPlayback();
@@ -56,7 +56,7 @@ describe('play and pause', () => {
     expect(app.getToast().message).toBe("The sound couldn't start");
   });
 
-  it('applies Mix With Others during playback', async () => {
+  test('applies Mix With Others during playback', async () => {
     const app = await startPlayingRuntime();
     app.stores.output.getState().updateOutput({ mixWithOthers: true });
     await flushCommands();
@@ -72,7 +72,7 @@ describe('interruptions', () => {
     await app.advanceSeconds(1);
   }
 
-  it('resumes after a call', async () => {
+  test('resumes after a call', async () => {
     const app = await startPlayingRuntime();
     app.host.beginInterruption();
     await app.advanceSeconds(15 * 60);
@@ -81,7 +81,7 @@ describe('interruptions', () => {
     expect(app.renderLevelDb()).toBeGreaterThan(AUDIBLE_LEVEL_DB);
   });
 
-  it('still resumes after a Play that the call refused', async () => {
+  test('still resumes after a Play that the call refused', async () => {
     const app = await startPlayingRuntime();
     app.host.beginInterruption();
     app.playback.startPlayback();
@@ -90,7 +90,7 @@ describe('interruptions', () => {
     expect(app.getDeviceState().isRunning).toBe(true);
   });
 
-  it('does not resume when the call began during a pause fade', async () => {
+  test('does not resume when the call began during a pause fade', async () => {
     const app = await startPlayingRuntime();
     app.playback.pausePlayback();
     app.host.beginInterruption();
@@ -99,7 +99,7 @@ describe('interruptions', () => {
     expect(app.getDeviceState()).toMatchObject({ isRunning: false, isIntended: false });
   });
 
-  it('does not resume when the system forbids it', async () => {
+  test('does not resume when the system forbids it', async () => {
     const app = await startPlayingRuntime();
     app.host.beginInterruption();
     await endCall(app, false);
@@ -107,7 +107,7 @@ describe('interruptions', () => {
     expect(app.getDeviceState()).toMatchObject({ isRunning: false, isIntended: false });
   });
 
-  it('does not resume after the headphones disconnected during the call', async () => {
+  test('does not resume after the headphones disconnected during the call', async () => {
     const app = await startPlayingRuntime({ route: WIRED_HEADPHONES });
     app.host.beginInterruption();
     app.host.changeRoute(BUILT_IN_SPEAKER);
@@ -118,7 +118,7 @@ describe('interruptions', () => {
 });
 
 describe('routes', () => {
-  it.each([WIRED_HEADPHONES, WIRELESS_SPEAKER])('pauses when $kind disconnects', async (route) => {
+  test.each([WIRED_HEADPHONES, WIRELESS_SPEAKER])('pauses when $kind disconnects', async (route) => {
     const app = await startPlayingRuntime({ route });
     app.host.disconnectDevice();
     await app.advanceSeconds(1);
@@ -126,7 +126,7 @@ describe('routes', () => {
     expect(app.getPlaybackState()).toMatchObject({ isPlaying: false, lastStop: { cause: 'deviceDisconnected' } });
   });
 
-  it('keeps playing when the user picks the loudspeaker', async () => {
+  test('keeps playing when the user picks the loudspeaker', async () => {
     const app = await startPlayingRuntime({ route: WIRED_HEADPHONES });
     app.host.changeRoute(BUILT_IN_SPEAKER);
     await flushCommands();
@@ -134,7 +134,7 @@ describe('routes', () => {
     expect(app.getDeviceState().isRunning).toBe(true);
   });
 
-  it('pauses on a change to the loudspeaker in the background', async () => {
+  test('pauses on a change to the loudspeaker in the background', async () => {
     const app = await startPlayingRuntime({ route: WIRED_HEADPHONES });
     app.services.system.setForeground(false);
     app.host.changeRoute(BUILT_IN_SPEAKER);
@@ -143,7 +143,7 @@ describe('routes', () => {
     expect(app.getDeviceState().isRunning).toBe(false);
   });
 
-  it('does not retry on the loudspeaker when a failure precedes its route event', async () => {
+  test('does not retry on the loudspeaker when a failure precedes its route event', async () => {
     const app = await startPlayingRuntime({ route: WIRED_HEADPHONES });
     const startOutput = vi.spyOn(app.host, 'startOutput');
     app.host.device.setState({ route: BUILT_IN_SPEAKER });
@@ -161,7 +161,7 @@ describe('the gate', () => {
     return gate;
   }
 
-  it.each([
+  test.each([
     ['Play', (app) => app.playback.startPlayback()],
     ['remote Play', (app) => app.host.pressRemotePlay()],
   ])('blocks %s', async (_name, requestPlay) => {
@@ -175,7 +175,7 @@ describe('the gate', () => {
     expect(gate.onBlocked).toHaveBeenCalledOnce();
   });
 
-  it('blocks the resume after a call', async () => {
+  test('blocks the resume after a call', async () => {
     const app = await startPlayingRuntime();
     app.host.beginInterruption();
     const gate = closeGate(app);
@@ -186,7 +186,7 @@ describe('the gate', () => {
     expect(gate.onBlocked).toHaveBeenCalledOnce();
   });
 
-  it('lets fadeOutPlayback run for 3 s, then removes the system controls', async () => {
+  test('lets fadeOutPlayback run for 3 s, then removes the system controls', async () => {
     const app = await startPlayingRuntime();
     closeGate(app);
     app.playback.fadeOutPlayback('trialEnded');

@@ -1,8 +1,8 @@
 import * as shapes from '@synth/music/harmony/chord-shapes';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getChordName } from './music-labels';
 
-it('has a distinct catalog key for every chord shape of the synthesizer', () => {
+test('has a distinct catalog key for every chord shape of the synthesizer', () => {
   const chordShapes = Object.values(shapes).filter((value) => value instanceof shapes.ChordShape);
 
   const catalogKeys = chordShapes.map(({ intervalMask }) =>

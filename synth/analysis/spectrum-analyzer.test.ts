@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { renderSeconds, startScene } from '../../scripts/audio/scene';
 import { convertPowerToDb, getMean } from '../../scripts/audio/statistics';
 import { createAnalyzerInstance } from '../../scripts/audio/synth-instance';
@@ -25,7 +25,7 @@ function analyzeSignal(sampleRate, seconds, getSample) {
 }
 
 describe('microphone analyzer', () => {
-  it('reads the RMS level of white noise in every band', () => {
+  test('reads the RMS level of white noise in every band', () => {
     const random = new Random(1);
 
     const spectraDb = analyzeSignal(48000, 20, () => 0.1 * random.nextNormal());
@@ -36,7 +36,7 @@ describe('microphone analyzer', () => {
     expect(Math.max(...levelsDb.map((levelDb) => Math.abs(levelDb + 20)))).toBeLessThan(1);
   });
 
-  it.each([
+  test.each([
     [48000, 150],
     [48000, 15000],
     [44100, 1100],
@@ -48,11 +48,11 @@ describe('microphone analyzer', () => {
     expect(spectrumDb.indexOf(Math.max(...spectrumDb))).toBe(Math.floor(position * SPECTRUM_BAND_COUNT));
   });
 
-  it('reads the floor for silence', () => {
+  test('reads the floor for silence', () => {
     expect(new Set(analyzeSignal(48000, 0.5, () => 0).flat())).toEqual(new Set([SPECTRUM_FLOOR_DB]));
   });
 
-  it('recovers from NaN input', () => {
+  test('recovers from NaN input', () => {
     const spectrumDb = analyzeSignal(48000, 1, (seconds) => (seconds < 0.2 ? NaN : Math.sin(6000 * seconds))).at(-1);
 
     expect(Math.max(...spectrumDb)).toBeGreaterThan(0);
@@ -60,7 +60,7 @@ describe('microphone analyzer', () => {
 });
 
 describe('engine spectrum', () => {
-  it('is not computed until it is enabled', () => {
+  test('is not computed until it is enabled', () => {
     const synth = startScene({ nodes: [{}] });
 
     renderSeconds(synth, 1);
@@ -68,7 +68,7 @@ describe('engine spectrum', () => {
     expect(synth.status[Status.SpectrumSerial]).toBe(0);
   });
 
-  it('updates 28 times per second while enabled', () => {
+  test('updates 28 times per second while enabled', () => {
     const synth = startScene({ nodes: [{}] });
 
     applyParameterValues(synth, { SpectrumEnabled: 1 });
@@ -77,7 +77,7 @@ describe('engine spectrum', () => {
     expect(synth.status[Status.SpectrumSerial]).toBe(28);
   });
 
-  it('does not depend on the volume', () => {
+  test('does not depend on the volume', () => {
     const [loudDb, quietDb] = [1, 0.2].map((volume) => {
       const synth = startScene({ nodes: [{}], output: { volume } });
       applyParameterValues(synth, { SpectrumEnabled: 1 });

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getMean } from '../../scripts/audio/statistics';
 import { getStandardDeviation } from '../../test/support/texture-statistics';
 import { PoissonProcess } from './poisson-process';
@@ -9,12 +9,12 @@ function drawEventCounts(expectedCount) {
   return Array.from({ length: 200_000 }, () => arrivals.nextEventCount(expectedCount));
 }
 
-it.each([0.05, 4])('yields counts whose mean and variance equal an expectedCount of %f', (expectedCount) => {
+test.each([0.05, 4])('yields counts whose mean and variance equal an expectedCount of %f', (expectedCount) => {
   const eventCounts = drawEventCounts(expectedCount);
   expect(getMean(eventCounts) / expectedCount).toBeCloseTo(1, 1);
   expect(getStandardDeviation(eventCounts) ** 2 / expectedCount).toBeCloseTo(1, 1);
 });
 
-it('yields no event when expectedCount is 0', () => {
+test('yields no event when expectedCount is 0', () => {
   expect(getMean(drawEventCounts(0))).toBe(0);
 });

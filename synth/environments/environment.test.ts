@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { measureLoudnessLufs } from '../../scripts/audio/loudness';
 import { getMean, measureCorrelation, measureRmsDb } from '../../scripts/audio/statistics';
 import { SAMPLE_RATE, sliceSeconds } from '../../scripts/audio/stereo-audio';
@@ -24,30 +24,30 @@ describe.each(GENERATORS)('%s as an Environment', (_name, Generator) => {
     audio = renderEnvironment(Generator, { seconds: 60 });
   });
 
-  it('measures -23 LUFS in mid at the default controls', () => {
+  test('measures -23 LUFS in mid at the default controls', () => {
     expect(Math.abs(measureLoudnessLufs([audio.mid]) + 23)).toBeLessThan(1.5);
   });
 
-  it('has a side that is uncorrelated with mid', () => {
+  test('has a side that is uncorrelated with mid', () => {
     expect(Math.abs(measureCorrelation(audio.mid, audio.side))).toBeLessThan(0.25);
   });
 
-  it('has a side within 6 dB of mid', () => {
+  test('has a side within 6 dB of mid', () => {
     expect(Math.abs(measureRmsDb(audio.side) - measureRmsDb(audio.mid))).toBeLessThan(6);
   });
 
-  it('has no DC offset', () => {
+  test('has no DC offset', () => {
     expect(Math.abs(getMean(audio.mid))).toBeLessThan(1e-4);
   });
 
-  it('overwrites the previous contents of mid and side', () => {
+  test('overwrites the previous contents of mid and side', () => {
     const mid = new Float64Array(BLOCK_FRAME_COUNT).fill(NaN);
     const side = new Float64Array(BLOCK_FRAME_COUNT).fill(NaN);
     new Generator(SAMPLE_RATE, new Random(1)).renderBlock(new EnvironmentControls(), mid, side);
     expect([...mid, ...side].every(Number.isFinite)).toBe(true);
   });
 
-  it.each([16000, 44100, 96000])('keeps its level within 3 dB at a sample rate of %i Hz', (sampleRate) => {
+  test.each([16000, 44100, 96000])('keeps its level within 3 dB at a sample rate of %i Hz', (sampleRate) => {
     const { mid } = renderEnvironment(Generator, { seconds: 15, sampleRate });
     expect(Math.abs(measureRmsDb(mid) - measureRmsDb(sliceSeconds(audio.mid, 0, 15)))).toBeLessThan(3);
   });

@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { ENVIRONMENTS } from '@/models/sound-node';
 import { measureRepetition } from '../../scripts/audio/defects';
 import { measureLoudnessLufs, measureMomentaryLoudnessLufs } from '../../scripts/audio/loudness';
@@ -50,19 +50,19 @@ describe('ten minutes at middle settings', () => {
     for (const env of GENERATED_ENVIRONMENTS) analyses[env] = analyzeTenMinutes(env);
   });
 
-  it('keeps all environments within 3 LU of each other', () => {
+  test('keeps all environments within 3 LU of each other', () => {
     expect(getRange(GENERATED_ENVIRONMENTS.map((env) => analyses[env].averageLufs))).toBeLessThan(3);
   });
 
-  it.each(['rain', 'water', 'wind', 'fan'])('keeps every 400 ms of %s within 6 LU above its average', (env) => {
+  test.each(['rain', 'water', 'wind', 'fan'])('keeps every 400 ms of %s within 6 LU above its average', (env) => {
     expect(analyses[env].maxMomentaryLufs - analyses[env].averageLufs).toBeLessThan(6);
   });
 
-  it.each(GENERATED_ENVIRONMENTS)('repeats no segment of %s', (env) => {
+  test.each(GENERATED_ENVIRONMENTS)('repeats no segment of %s', (env) => {
     expect(analyses[env].repetition).toBeLessThan(0.05);
   });
 
-  it.each(GENERATED_ENVIRONMENTS.filter((env) => env !== 'fan'))('varies the loudness of %s over minutes', (env) => {
+  test.each(GENERATED_ENVIRONMENTS.filter((env) => env !== 'fan'))('varies the loudness of %s over minutes', (env) => {
     expect(getRange(analyses[env].segmentLufs)).toBeGreaterThan(1);
   });
 });
@@ -80,13 +80,13 @@ describe.each(GENERATED_ENVIRONMENTS)('%s', (env) => {
     return [lowSamples, middleSamples, highSamples].map(measureSamples);
   }
 
-  it('grows louder with amount', () => {
+  test('grows louder with amount', () => {
     const [low, middle, high] = measureControlSweep('envAmount', (samples) => measureLoudnessLufs([samples]));
     expect(middle - low).toBeGreaterThan(1.5);
     expect(high - middle).toBeGreaterThan(1.5);
   });
 
-  it('grows darker with position', () => {
+  test('grows darker with position', () => {
     const [near, middle, far] = measureControlSweep('envPosition', (samples) =>
       getSpectralCentroidHz(measurePowerSpectrum(samples)),
     );
@@ -94,7 +94,7 @@ describe.each(GENERATED_ENVIRONMENTS)('%s', (env) => {
     expect(far / middle).toBeLessThan(0.95);
   });
 
-  it('fluctuates more with restlessness', () => {
+  test('fluctuates more with restlessness', () => {
     const [calm, middle, restless] = measureControlSweep('envRestless', (samples) =>
       getStandardDeviation(measureMomentaryLoudnessLufs([samples])),
     );
@@ -102,12 +102,12 @@ describe.each(GENERATED_ENVIRONMENTS)('%s', (env) => {
     expect(restless / middle).toBeGreaterThan(1.1);
   });
 
-  it('has under a tenth of its power above 8 kHz, even at the nearest position', () => {
+  test('has under a tenth of its power above 8 kHz, even at the nearest position', () => {
     const samples = renderChannel(env, { envPosition: 0 });
     expect(getBandPowerDb(measurePowerSpectrum(samples), 8000, 24000) - measureRmsDb(samples)).toBeLessThan(-10);
   });
 
-  it('does not correlate between two identical nodes', () => {
+  test('does not correlate between two identical nodes', () => {
     const first = renderScene(createScene(env), 15).left;
     const second = renderScene(createScene(env, {}, 2), 15).left.map((sum, index) => sum - first[index]);
     expect(Math.abs(measureCorrelation(first, second))).toBeLessThan(0.1);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { applyScene, renderScene, renderSeconds, startScene } from '../../scripts/audio/scene';
 import { getMean, measureCorrelation, measureWindowPowers } from '../../scripts/audio/statistics';
 import { SAMPLE_RATE } from '../../scripts/audio/stereo-audio';
@@ -36,19 +36,19 @@ function getRisingShare(values) {
 describe.each(LEVEL_MOTIONS)('%s', (motion) => {
   const gains = traceNodeStatus(startMotion(motion, 5), NodeStatus.MotionGain, 60);
 
-  it('varies the level by at least 4 dB', () => {
+  test('varies the level by at least 4 dB', () => {
     expect(20 * Math.log10(Math.max(...gains) / Math.min(...gains))).toBeGreaterThan(4);
   });
 
-  it('never dips below -9 dB', () => {
+  test('never dips below -9 dB', () => {
     expect(20 * Math.log10(Math.min(...gains))).toBeGreaterThan(-9);
   });
 
-  it('keeps the mean power within 1 dB', () => {
+  test('keeps the mean power within 1 dB', () => {
     expect(Math.abs(10 * Math.log10(getMean(gains.map((gain) => gain * gain))))).toBeLessThan(1);
   });
 
-  it.each([
+  test.each([
     ['noise', { color: 0.66 }],
     ['an environment', { noiseOn: false, env: 'fan' }],
   ])('moves %s as the status reports', (_, node) => {
@@ -68,27 +68,27 @@ describe.each(LEVEL_MOTIONS)('%s', (motion) => {
 });
 
 describe('shapes', () => {
-  it('breathe rises and falls for equal times', () => {
+  test('breathe rises and falls for equal times', () => {
     expect(getRisingShare(traceNodeStatus(startMotion('breathe', 10), NodeStatus.MotionGain, 10))).toBeCloseTo(0.5, 2);
   });
 
-  it('waves rise faster than they fall', () => {
+  test('waves rise faster than they fall', () => {
     expect(getRisingShare(traceNodeStatus(startMotion('waves', 10), NodeStatus.MotionGain, 10))).toBeCloseTo(0.3, 2);
   });
 
-  it('pulse rests for most of its period', () => {
+  test('pulse rests for most of its period', () => {
     const gains = traceNodeStatus(startMotion('pulse', 10), NodeStatus.MotionGain, 10);
 
     expect(getMean(gains.map((gain) => Number(gain < 0.8)))).toBeGreaterThan(0.6);
   });
 
-  it('drift also wanders in azimuth', () => {
+  test('drift also wanders in azimuth', () => {
     const azimuths = traceNodeStatus(startMotion('drift', 5), NodeStatus.AzimuthDegrees, 60).map(wrapSignedDegrees);
 
     expect(Math.max(...azimuths) - Math.min(...azimuths)).toBeGreaterThan(45);
   });
 
-  it.each([5, 37, 120])('orbit turns 360° clockwise in a period of %i s', (periodSeconds) => {
+  test.each([5, 37, 120])('orbit turns 360° clockwise in a period of %i s', (periodSeconds) => {
     const steps = getSteps(traceNodeStatus(startMotion('orbit', periodSeconds), NodeStatus.AzimuthDegrees, 10));
 
     expect(getMean(steps) * BLOCKS_PER_SECOND * periodSeconds).toBeCloseTo(360, 5);
@@ -96,7 +96,7 @@ describe('shapes', () => {
 });
 
 describe('changes', () => {
-  it.each([
+  test.each([
     ['the period of breathe', 'breathe', 'breathe', NodeStatus.MotionGain, 0.01],
     ['the period of orbit', 'orbit', 'orbit', NodeStatus.AzimuthDegrees, 0.2],
     ['waves to pulse', 'waves', 'pulse', NodeStatus.MotionGain, 0.01],
@@ -110,7 +110,7 @@ describe('changes', () => {
     expect(getLargestStep([...before, ...traceNodeStatus(synth, status, 2)])).toBeLessThan(maxStep);
   });
 
-  it('returns to the azimuth of the node when an orbit ends', () => {
+  test('returns to the azimuth of the node when an orbit ends', () => {
     const synth = startMotion('orbit', 5);
     renderSeconds(synth, 2);
 

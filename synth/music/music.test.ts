@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { FEELS, getFeelSettings, MUSIC_VOICES } from '@/models/music-settings';
 import { MAX_CLICK_FREE_RATIO, measureClickRatio } from '../../scripts/audio/defects';
 import { applyScene, renderScene, renderSeconds, startScene } from '../../scripts/audio/scene';
@@ -22,7 +22,7 @@ function getSoundingPitchClasses({ status }) {
 }
 
 describe.each(MUSIC_VOICES)('voice %s', (voice) => {
-  it.each(FEELS)('is 4 to 8 LU below a new node with feel %s', (feel) => {
+  test.each(FEELS)('is 4 to 8 LU below a new node with feel %s', (feel) => {
     const musicLufs = measureSceneLoudnessLufs({ music: { on: true, ...getFeelSettings(feel), voice } }, 60);
 
     const differenceLu = measureSceneLoudnessLufs({ nodes: [{}] }, 5) - musicLufs;
@@ -31,7 +31,7 @@ describe.each(MUSIC_VOICES)('voice %s', (voice) => {
     expect(differenceLu).toBeLessThan(8);
   });
 
-  it.each([
+  test.each([
     { key: 3 },
     { feel: 'dark' },
     { chord: 'minorNinth' },
@@ -53,7 +53,7 @@ describe.each(MUSIC_VOICES)('voice %s', (voice) => {
     expect(measureClickRatio(left)).toBeLessThan(MAX_CLICK_FREE_RATIO);
   });
 
-  it('decorrelates the channels as width rises from mono', () => {
+  test('decorrelates the channels as width rises from mono', () => {
     const [mono, medium, wide] = [0, 0.5, 1].map((width) => {
       const { left, right } = renderScene(createScene({ voice, width }), 10);
       return measureCorrelation(left, right);
@@ -64,7 +64,7 @@ describe.each(MUSIC_VOICES)('voice %s', (voice) => {
     expect(wide).toBeLessThan(medium - 0.2);
   });
 
-  it('moves power from the bass note into sidebands as vibrato rises', () => {
+  test('moves power from the bass note into sidebands as vibrato rises', () => {
     const bassHz = 110;
     const [steadyDb, modulatedDb] = [0, 1].map((vibrato) => {
       const synth = startScene(createScene({ voice, vibrato, key: 9 }));
@@ -76,7 +76,7 @@ describe.each(MUSIC_VOICES)('voice %s', (voice) => {
   });
 });
 
-it('orders the feels dark, warm, open, bright by spectral centroid', () => {
+test('orders the feels dark, warm, open, bright by spectral centroid', () => {
   const centroidsHz = ['dark', 'warm', 'open', 'bright'].map((feel) =>
     getSpectralCentroidHz(measurePowerSpectrum(renderScene(createScene({ feel, cycleSec: 30 }), 90).left)),
   );
@@ -85,7 +85,7 @@ it('orders the feels dark, warm, open, bright by spectral centroid', () => {
 });
 
 describe('status', () => {
-  it('reports the root, intervals and pitch classes of A major', () => {
+  test('reports the root, intervals and pitch classes of A major', () => {
     const synth = startScene(createScene({ key: 9, alive: 0 }));
 
     renderSeconds(synth, 2);
@@ -95,7 +95,7 @@ describe('status', () => {
     expect(getSoundingPitchClasses(synth)).toEqual([1, 4, 9]);
   });
 
-  it('reports no chord 1 s after the music is turned off', () => {
+  test('reports no chord 1 s after the music is turned off', () => {
     const synth = startScene(createScene({}));
     renderSeconds(synth, 2);
 
@@ -106,7 +106,7 @@ describe('status', () => {
     expect(getSoundingPitchClasses(synth)).toEqual([]);
   });
 
-  it('reports no note of a key that was replaced during a pause', () => {
+  test('reports no note of a key that was replaced during a pause', () => {
     const synth = startScene(createScene({ key: 9, alive: 0 }));
     renderSeconds(synth, 2);
     synth.parameters[Parameter.Playing] = 0;
@@ -123,7 +123,7 @@ describe('status', () => {
   });
 });
 
-it('leaves the buffers unchanged while off', () => {
+test('leaves the buffers unchanged while off', () => {
   const music = new Music(48_000, new Random(1));
   const samples = new Float64Array(128).fill(0.5);
   music.applyParameters(new Float64Array(PARAMETER_COUNT));
@@ -132,7 +132,7 @@ it('leaves the buffers unchanged while off', () => {
   expect(new Set(samples)).toEqual(new Set([0.5]));
 });
 
-it('stays finite and below -6 dBFS when an invalid parameter arrives on every block', () => {
+test('stays finite and below -6 dBFS when an invalid parameter arrives on every block', () => {
   const indexArbitrary = fc.integer({ min: Parameter.MusicKey, max: Parameter.MusicWidth });
   const valueArbitrary = fc.oneof(
     fc.constantFrom(Number.NaN, Infinity, -Infinity),

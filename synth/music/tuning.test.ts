@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { FEELS, MUSIC_VOICES } from '@/models/music-settings';
 import { PITCH_CLASSES } from '@/utils/music-labels';
 import { applyScene, renderSeconds, startScene } from '../../scripts/audio/scene';
@@ -51,7 +51,7 @@ function getMaxErrorCents(spectrum, bassHz, ratios) {
 describe.each(MUSIC_VOICES)('voice %s', (voice) => {
   const equalTriadRatios = [2 ** (4 / 12), 2 ** (7 / 12)];
 
-  it.each(PITCH_CLASSES.map((key) => ({ key, tuningHz: [400, 432, 440, 480][key % 4] })))(
+  test.each(PITCH_CLASSES.map((key) => ({ key, tuningHz: [400, 432, 440, 480][key % 4] })))(
     'is within 2 cents of equal temperament in key $key at $tuningHz Hz',
     ({ key, tuningHz }) => {
       const music = { key, tuningHz, voice, intervals: 'equal' };
@@ -60,7 +60,7 @@ describe.each(MUSIC_VOICES)('voice %s', (voice) => {
     },
   );
 
-  it.each([
+  test.each([
     ['triad', [5 / 4, 3 / 2]],
     ['ninth', [9 / 8, 5 / 4, 3 / 2, 15 / 8]],
     ['minorNinth', [9 / 8, 6 / 5, 3 / 2, 9 / 5]],
@@ -70,7 +70,7 @@ describe.each(MUSIC_VOICES)('voice %s', (voice) => {
     expect(getMaxErrorCents(measureFirstChord(music), getEqualBassHz(music), ratios)).toBeLessThan(0.5);
   });
 
-  it.each([{ key: 3 }, { tuningHz: 480 }])('is in tune 2 s after the change %j', (change) => {
+  test.each([{ key: 3 }, { tuningHz: 480 }])('is in tune 2 s after the change %j', (change) => {
     const music = { key: 2, voice, intervals: 'equal' };
     const synth = startScene(createScene(music));
     renderSeconds(synth, 3);
@@ -82,7 +82,7 @@ describe.each(MUSIC_VOICES)('voice %s', (voice) => {
     ).toBeLessThan(2);
   });
 
-  it('sounds the root that it reports after a chord change', () => {
+  test('sounds the root that it reports after a chord change', () => {
     const synth = startScene(createScene({ key: 2, voice, intervals: 'equal', chord: 'fifth', cycleSec: 30 }));
 
     const spectrum = measureSpectrumAfter(synth, 43);
@@ -92,14 +92,14 @@ describe.each(MUSIC_VOICES)('voice %s', (voice) => {
     expect(getMaxErrorCents(spectrum, getEqualBassHz({ key: root, voice }), [2 ** (7 / 12)])).toBeLessThan(2);
   });
 
-  it.each(FEELS)('keeps upsampling images below -80 dB with feel %s', (feel) => {
+  test.each(FEELS)('keeps upsampling images below -80 dB with feel %s', (feel) => {
     const spectrum = measureFirstChord({ feel, voice, key: 10, chord: 'ninth', tuningHz: 480, alive: 1 });
 
     expect(getBandPowerDb(spectrum, 4300, 24_000) - getBandPowerDb(spectrum, 0, 4300)).toBeLessThan(-80);
   });
 });
 
-it('keeps the spectrum between the harmonics of a pure fifth below -80 dB', () => {
+test('keeps the spectrum between the harmonics of a pure fifth below -80 dB', () => {
   const music = { key: 9, feel: 'bright', chord: 'fifth', intervals: 'pure' };
   const spectrum = measureFirstChord(music);
   // A 3:2 fifth and its root are harmonics of the octave below the root.

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { measureRepetition } from '../../scripts/audio/defects';
 import { renderScene } from '../../scripts/audio/scene';
 import { getSpectralCentroidHz, measurePowerSpectrum, measureSlopeDbPerOctave } from '../../scripts/audio/spectrum';
@@ -13,7 +13,7 @@ function measureNarrowSpectrum(node) {
 }
 
 describe('color', () => {
-  it.each([
+  test.each([
     [0, -9],
     [0.33, -6],
     [PINK_COLOR, -3],
@@ -24,7 +24,7 @@ describe('color', () => {
     expect(getColorSlopeDbPerOctave(color)).toBeCloseTo(expectedSlope, 9);
   });
 
-  it('renders every color and tilt within 0.3 dB per octave of its slope', () => {
+  test('renders every color and tilt within 0.3 dB per octave of its slope', () => {
     const errors = TONES.map(({ color, tilt }) => {
       const { left } = renderScene({ nodes: [{ color, tilt, width: 1 }] }, 8);
       return Math.abs(measureSlopeDbPerOctave(left) - getNoiseSlopeDbPerOctave(color, tilt));
@@ -35,7 +35,7 @@ describe('color', () => {
 });
 
 describe('loudness', () => {
-  it('stays within 1 LU of -23 LUFS across color, tilt and width', () => {
+  test('stays within 1 LU of -23 LUFS across color, tilt and width', () => {
     const nodes = TONES.flatMap((tone) => [0, 0.4, 1].map((width) => ({ ...tone, width })));
 
     const errors = nodes.map((node) => Math.abs(measureSceneLoudnessLufs({ nodes: [node] }) + 23));
@@ -45,7 +45,7 @@ describe('loudness', () => {
 });
 
 describe('width 0', () => {
-  it('is two thirds of an octave wide', () => {
+  test('is two thirds of an octave wide', () => {
     const { densities } = measureNarrowSpectrum({ color: 0.66 });
 
     const halfPower = Math.max(...densities) / 2;
@@ -54,7 +54,7 @@ describe('width 0', () => {
     expect(Math.log2(highEdge / lowEdge)).toBeCloseTo(2 / 3, 1);
   });
 
-  it.each([
+  test.each([
     ['color', { color: 0.33 }, { color: 0.66 }],
     ['tilt', { tilt: -1 }, { tilt: 1 }],
   ])('moves its center with %s', (_, darkNode, brightNode) => {
@@ -65,13 +65,13 @@ describe('width 0', () => {
 });
 
 describe('stereo image', () => {
-  it('is wide when centered', () => {
+  test('is wide when centered', () => {
     const { left, right } = renderScene({ nodes: [{}] }, 5);
 
     expect(Math.abs(measureCorrelation(left, right))).toBeLessThan(0.5);
   });
 
-  it('sums to mono without comb filtering', () => {
+  test('sums to mono without comb filtering', () => {
     const { left, right } = renderScene({ nodes: [{ color: 0.66, width: 1 }], space: { echo: 0 } }, 20);
 
     const spectrum = measurePowerSpectrum(
@@ -86,20 +86,20 @@ describe('stereo image', () => {
 describe('random streams', () => {
   const node = { color: 0.66, width: 1 };
 
-  it('differ between seeds', () => {
+  test('differ between seeds', () => {
     const [first, second] = [1, 2].map((seed) => renderScene({ nodes: [node] }, 2, { seed }).left);
 
     expect(Math.abs(measureCorrelation(first, second))).toBeLessThan(0.02);
   });
 
-  it('are independent, so six identical nodes add in power', () => {
+  test('are independent, so six identical nodes add in power', () => {
     const gainDb =
       measureSceneLoudnessLufs({ nodes: Array(6).fill(node) }) - measureSceneLoudnessLufs({ nodes: [node] });
 
     expect(gainDb).toBeCloseTo(10 * Math.log10(6), 1);
   });
 
-  it('do not repeat', () => {
+  test('do not repeat', () => {
     expect(measureRepetition(renderScene({ nodes: [node] }, 10).left)).toBeLessThan(0.02);
   });
 });

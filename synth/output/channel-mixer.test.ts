@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { renderScene } from '../../scripts/audio/scene';
 import { measurePeak, measureRmsDb } from '../../scripts/audio/statistics';
 import { sliceSeconds } from '../../scripts/audio/stereo-audio';
@@ -10,14 +10,14 @@ function renderOutput(output) {
 
 const neutral = renderOutput({});
 
-it.each(['left', 'right'])('plays the average of both channels on the %s in mono', (channel) => {
+test.each(['left', 'right'])('plays the average of both channels on the %s in mono', (channel) => {
   const mono = renderOutput({ mono: true })[channel];
 
   const errors = mono.map((sample, index) => sample - (neutral.left[index] + neutral.right[index]) / 2);
   expect(measurePeak(errors)).toBeLessThan(1e-12);
 });
 
-it.each([
+test.each([
   [0.5, 'left', 'right'],
   [-0.5, 'right', 'left'],
 ])('attenuates only the opposite channel at balance %f', (balance, oppositeChannel, nearChannel) => {
@@ -27,14 +27,14 @@ it.each([
   expect(measureRmsDb(audio[nearChannel])).toBeCloseTo(measureRmsDb(neutral[nearChannel]), 6);
 });
 
-it('sends the whole mix to one earbud with mono and full balance', () => {
+test('sends the whole mix to one earbud with mono and full balance', () => {
   const { left, right } = renderOutput({ mono: true, balance: -1 });
 
   expect(measurePeak(right)).toBe(0);
   expect(measureRmsDb(left)).toBeCloseTo(measureRmsDb(renderOutput({ mono: true }).left), 6);
 });
 
-it.each([
+test.each([
   [0.9, -6],
   [0.5, -30],
   [0.01, -59.4],

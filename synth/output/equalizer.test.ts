@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { applyScene, renderScene, renderSeconds, startScene } from '../../scripts/audio/scene';
 import { getBandPowerDb, measurePowerSpectrum } from '../../scripts/audio/spectrum';
 import { convertPowerToDb, measurePeak } from '../../scripts/audio/statistics';
@@ -16,7 +16,7 @@ function createScene(eq, color = 0.66) {
 }
 
 describe('analytic response', () => {
-  it.each([1, 2, 3, 4, 5])('gives peaking band %i its gain at its center', (band) => {
+  test.each([1, 2, 3, 4, 5])('gives peaking band %i its gain at its center', (band) => {
     const [gainDb] = getEqualizerResponseDb(
       FLAT_GAINS_DB.with(band, -9),
       20,
@@ -28,7 +28,7 @@ describe('analytic response', () => {
     expect(gainDb).toBeCloseTo(-9, 6);
   });
 
-  it.each([
+  test.each([
     ['low', 0, [5, 60, 2000]],
     ['high', 6, [23000, 12000, 500]],
   ])('gives the %s shelf its full gain, half of it and none', (_, band, frequenciesHz) => {
@@ -37,7 +37,7 @@ describe('analytic response', () => {
     expect(gainsDb).toEqual([12, 6, 0].map((gainDb) => expect.closeTo(gainDb, 2)));
   });
 
-  it('is 3 dB down at each cut', () => {
+  test('is 3 dB down at each cut', () => {
     const gainsDb = getEqualizerResponseDb(FLAT_GAINS_DB, 100, 8000, [100, 8000], SAMPLE_RATE);
 
     expect(gainsDb).toEqual([expect.closeTo(-3.01, 2), expect.closeTo(-3.01, 2)]);
@@ -51,7 +51,7 @@ describe('rendered response', () => {
 
   const flatSpectrum = measureSpectrum({});
 
-  it.each([
+  test.each([
     { eqGainsDb: [12, 12, 12, 12, 12, 12, 12], lowCutHz: 20, highCutHz: 20000 },
     { eqGainsDb: [-12, 12, -12, 12, -12, 12, -12], lowCutHz: 200, highCutHz: 4000 },
     { eqGainsDb: [4, 0, -1.5, 0, 7, 0, -6], lowCutHz: 35, highCutHz: 16000 },
@@ -72,7 +72,7 @@ describe('rendered response', () => {
     expect(Math.max(...errorsDb.map(Math.abs))).toBeLessThan(0.1);
   });
 
-  it('is exactly transparent again after a reset', () => {
+  test('is exactly transparent again after a reset', () => {
     const synth = startScene(createScene({ eqGainsDb: [12, -6, 3, 0, 5, -12, 9], lowCutHz: 90, highCutHz: 5000 }));
     renderSeconds(synth, 1);
 
@@ -98,11 +98,11 @@ describe('sweeps', () => {
     }).left;
   }
 
-  it.each([1, 3, 20])('stay stable when every control jumps between its limits every %i blocks', (blocksPerJump) => {
+  test.each([1, 3, 20])('stay stable when every control jumps between its limits every %i blocks', (blocksPerJump) => {
     expect(measurePeak(renderSweep(0.495, blocksPerJump))).toBeLessThan(0.3);
   });
 
-  it('add no low-frequency thump to a sound without bass', () => {
+  test('add no low-frequency thump to a sound without bass', () => {
     const spectrum = measurePowerSpectrum(renderSweep(1, 40));
 
     expect(getBandPowerDb(spectrum, 0, 300) - getBandPowerDb(spectrum, 0, 24000)).toBeLessThan(-50);
@@ -132,20 +132,20 @@ describe('coefficient smoothing', () => {
     return filter.recordedCoefficients.map((coefficients) => convertPowerToDb(coefficients.getPowerGain(1000)));
   }
 
-  it('completes 95% of a change in about 50 ms', () => {
+  test('completes 95% of a change in about 50 ms', () => {
     const blockCount = recordGainsDb(12).findIndex((gainDb) => gainDb >= 0.95 * 12) + 1;
 
     expect((blockCount * BLOCK_FRAME_COUNT) / SAMPLE_RATE).toBeCloseTo(0.05, 2);
   });
 
-  it('stops updating at the exact target', () => {
+  test('stops updating at the exact target', () => {
     const gainsDb = recordGainsDb(12);
 
     expect(gainsDb.at(-1)).toBeCloseTo(12, 9);
     expect(gainsDb.length).toBeLessThan(100);
   });
 
-  it('never updates a flat band', () => {
+  test('never updates a flat band', () => {
     expect(recordGainsDb(0)).toEqual([]);
   });
 });

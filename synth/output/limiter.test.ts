@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { MAX_CLICK_FREE_RATIO, measureClickRatio } from '../../scripts/audio/defects';
 import { renderScene } from '../../scripts/audio/scene';
 import { measurePeak } from '../../scripts/audio/statistics';
@@ -24,7 +24,7 @@ function limitPeak(peak, peakIndex) {
   return { left: left.subarray(BLOCK_FRAME_COUNT), right: right.subarray(BLOCK_FRAME_COUNT) };
 }
 
-it.each([0, 0.66, 1])('holds the loudest mix of color %f at -1 dBFS', (color) => {
+test.each([0, 0.66, 1])('holds the loudest mix of color %f at -1 dBFS', (color) => {
   const { left, right } = renderScene(createLoudestScene(color), 5);
 
   const peak = Math.max(measurePeak(left), measurePeak(right));
@@ -32,24 +32,24 @@ it.each([0, 0.66, 1])('holds the loudest mix of color %f at -1 dBFS', (color) =>
   expect(peak).toBeGreaterThan(0.98 * CEILING);
 });
 
-it('limits without clicks', () => {
+test('limits without clicks', () => {
   expect(measureClickRatio(renderScene(createLoudestScene(0.33), 5).left)).toBeLessThan(MAX_CLICK_FREE_RATIO);
 });
 
-it.each([1024, 1090, 1151])('catches an isolated peak at frame %i', (peakIndex) => {
+test.each([1024, 1090, 1151])('catches an isolated peak at frame %i', (peakIndex) => {
   expect(measurePeak(limitPeak(-50, peakIndex).left)).toBeLessThanOrEqual(CEILING);
 });
 
-it('reduces both channels equally', () => {
+test('reduces both channels equally', () => {
   const { left, right } = limitPeak(4, 1000);
 
   expect(right[1000] / 0.1).toBeCloseTo(left[1000] / 4, 9);
 });
 
-it('recovers after a peak', () => {
+test('recovers after a peak', () => {
   expect(limitPeak(4, 1000).left.at(-1)).toBeCloseTo(0.5, 3);
 });
 
-it('leaves a signal below the ceiling unchanged', () => {
+test('leaves a signal below the ceiling unchanged', () => {
   expect(new Set(limitPeak(0.85, 1000).left)).toEqual(new Set([0.5, 0.85]));
 });

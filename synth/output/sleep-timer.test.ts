@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { renderScene, renderSeconds, startScene } from '../../scripts/audio/scene';
 import { convertPowerToDb, measurePeak, measureRmsDb, measureWindowPowers } from '../../scripts/audio/statistics';
 import { SAMPLE_RATE } from '../../scripts/audio/stereo-audio';
@@ -23,18 +23,18 @@ function measureGainsDb(synth, seconds) {
   return powers.map((power) => convertPowerToDb(power) - steadyLevelDb);
 }
 
-it('plays at full level until the fade', () => {
+test('plays at full level until the fade', () => {
   expect(Math.min(...measureGainsDb(startTimer(70, 60), 10).slice(1))).toBeGreaterThan(-0.3);
 });
 
-it('fades linearly in dB', () => {
+test('fades linearly in dB', () => {
   const gainsDb = measureGainsDb(startTimer(60, 60), 60);
 
   const errorsDb = gainsDb.map((gainDb, index) => Math.abs(gainDb + (50 * (index + 0.5)) / gainsDb.length));
   expect(Math.max(...errorsDb.slice(1))).toBeLessThan(0.3);
 });
 
-it('finishes in silence at its target', () => {
+test('finishes in silence at its target', () => {
   const synth = startTimer(10, 5);
 
   renderSeconds(synth, 9.99);
@@ -46,7 +46,7 @@ it('finishes in silence at its target', () => {
   expect(measurePeak(renderSeconds(synth, 0.1).left)).toBe(0);
 });
 
-it.each([44100, 48000])('counts 13 hours at %i Hz to within a block', (sampleRate) => {
+test.each([44100, 48000])('counts 13 hours at %i Hz to within a block', (sampleRate) => {
   const parameters = new Float64Array(PARAMETER_COUNT);
   parameters[Parameter.TimerSerial] = 1;
   parameters[Parameter.TimerSeconds] = 13 * 3600;
@@ -59,7 +59,7 @@ it.each([44100, 48000])('counts 13 hours at %i Hz to within a block', (sampleRat
   expect(blockCount).toBe(Math.ceil((13 * 3600 * sampleRate) / BLOCK_FRAME_COUNT));
 });
 
-it('keeps counting when other parameters change', () => {
+test('keeps counting when other parameters change', () => {
   const synth = startTimer(100, 10);
   renderSeconds(synth, 2);
 
@@ -69,7 +69,7 @@ it('keeps counting when other parameters change', () => {
   expect(synth.status[Status.TimerRemainingSeconds]).toBe(97);
 });
 
-it('does not count while paused', () => {
+test('does not count while paused', () => {
   const synth = startTimer(100, 10);
   renderSeconds(synth, 2);
 
@@ -79,7 +79,7 @@ it('does not count while paused', () => {
   expect(synth.status[Status.TimerRemainingSeconds]).toBe(98);
 });
 
-it.each([
+test.each([
   ['extended', 900],
   ['cancelled', 0],
 ])('ramps back up when %s during the fade', (_, seconds) => {
@@ -94,7 +94,7 @@ it.each([
   expect(gainsDb.at(-1)).toBeCloseTo(0, 0);
 });
 
-it('plays at full level when started again after expiry', () => {
+test('plays at full level when started again after expiry', () => {
   const synth = startTimer(2, 2);
   renderSeconds(synth, 3);
 

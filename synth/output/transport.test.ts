@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { applyScene, renderSeconds, startScene } from '../../scripts/audio/scene';
 import { measureSlopeDbPerOctave } from '../../scripts/audio/spectrum';
 import { measurePeak, measureRmsDb } from '../../scripts/audio/statistics';
@@ -26,14 +26,14 @@ function measureGainDb(synth, seconds) {
   return measureRmsDb(renderSeconds(synth, seconds).left) - steadyLevelDb;
 }
 
-it('is silent and unfinished before the first parameters', () => {
+test('is silent and unfinished before the first parameters', () => {
   const synth = createSynthInstance(loadSynthModule(), SAMPLE_RATE, 1);
 
   expect(measurePeak(renderSeconds(synth, 0.1).left)).toBe(0);
   expect(synth.exports.isFinished()).toBeFalsy();
 });
 
-it('finishes at the end of the fade-out', () => {
+test('finishes at the end of the fade-out', () => {
   const synth = startPlaying();
 
   applyParameterValues(synth, { Playing: 0, TransportFadeSeconds: 3 });
@@ -44,7 +44,7 @@ it('finishes at the end of the fade-out', () => {
   expect(synth.exports.isFinished()).toBeTruthy();
 });
 
-it('stays silent and finished without a new start serial', () => {
+test('stays silent and finished without a new start serial', () => {
   const synth = startPaused();
 
   applyParameterValues(synth, { Playing: 1 });
@@ -53,7 +53,7 @@ it('stays silent and finished without a new start serial', () => {
   expect(synth.exports.isFinished()).toBeTruthy();
 });
 
-it.each([
+test.each([
   ['a pause', startPaused],
   ['the host stopped output abruptly', startPlaying],
 ])('fades in from silence after %s', (_, createSynth) => {
@@ -66,7 +66,7 @@ it.each([
   expect(measureGainDb(synth, 1)).toBeCloseTo(0, 0);
 });
 
-it('reverses a fade-out from its current gain', () => {
+test('reverses a fade-out from its current gain', () => {
   const synth = startPlaying();
   applyParameterValues(synth, { Playing: 0, TransportFadeSeconds: 4 });
   renderSeconds(synth, 2);
@@ -76,7 +76,7 @@ it('reverses a fade-out from its current gain', () => {
   expect(measureGainDb(synth, 0.1)).toBeCloseTo(-5.7, 0);
 });
 
-it('starts with the mix that was loaded during the pause', () => {
+test('starts with the mix that was loaded during the pause', () => {
   const synth = startPaused();
   applyScene(synth, { nodes: [{ serial: 2, color: 0, width: 1 }] });
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { renderScene } from '../../scripts/audio/scene';
 import { getThirdOctaveDensityDb, measurePowerSpectrum } from '../../scripts/audio/spectrum';
 import { measureCorrelation, measurePower } from '../../scripts/audio/statistics';
@@ -57,22 +57,22 @@ describe('against KEMAR over 72 azimuths', () => {
     };
   });
 
-  it('has an RMS interaural level error of at most 2 dB', () => {
+  test('has an RMS interaural level error of at most 2 dB', () => {
     expect(Math.sqrt(measurePower(errors.flatMap((error) => error.levelsDb)))).toBeLessThan(2);
   });
 
-  it('has an RMS interaural time error of at most 25 µs', () => {
+  test('has an RMS interaural time error of at most 25 µs', () => {
     expect(Math.sqrt(measurePower(errors.map((error) => error.timeMicroseconds)))).toBeLessThan(25);
   });
 });
 
-it('gives front and back different spectra', () => {
+test('gives front and back different spectra', () => {
   const [frontDb, backDb] = [0, 180].map((azimuthDeg) => measureBandLevelsDb(renderWhiteNoise(azimuthDeg).left));
 
   expect(Math.sqrt(measurePower(frontDb.map((levelDb, band) => levelDb - backDb[band])))).toBeGreaterThan(2);
 });
 
-it.each([0, 0.25])('keeps frontal pink noise within 1 LU of stereo at echo %f', (echo) => {
+test.each([0, 0.25])('keeps frontal pink noise within 1 LU of stereo at echo %f', (echo) => {
   const [stereoLufs, spatialLufs] = ['stereo', 'spatial'].map((mode) =>
     measureSceneLoudnessLufs({ nodes: [{ width: 1 }], space: { echo }, output: { mode } }),
   );
@@ -80,7 +80,7 @@ it.each([0, 0.25])('keeps frontal pink noise within 1 LU of stereo at echo %f', 
   expect(Math.abs(spatialLufs - stereoLufs)).toBeLessThan(1);
 });
 
-it('is bypassed in mono, where the time difference would cause comb filtering', () => {
+test('is bypassed in mono, where the time difference would cause comb filtering', () => {
   const [stereo, spatial] = ['stereo', 'spatial'].map(
     (mode) => renderScene({ nodes: [{ azimuthDeg: 40 }], output: { mode, mono: true } }, 0.1).left,
   );

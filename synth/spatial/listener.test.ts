@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { applyScene, renderSeconds, startScene } from '../../scripts/audio/scene';
 import { measureRmsDb } from '../../scripts/audio/statistics';
 import { applyParameterValues } from '../../test/support/synth-controls';
@@ -20,21 +20,21 @@ function startWithHeadTurnedLeft(mode, degrees) {
   return synth;
 }
 
-it('hears a frontal source on the right after the head turns left', () => {
+test('hears a frontal source on the right after the head turns left', () => {
   const { left, right } = renderSeconds(startWithHeadTurnedLeft('headTracked', 90), 1);
 
   expect(measureRmsDb(right) - measureRmsDb(left)).toBeGreaterThan(10);
 });
 
-it('reports the yaw clockwise', () => {
+test('reports the yaw clockwise', () => {
   expect(startWithHeadTurnedLeft('headTracked', 90).status[Status.HeadYawDegrees]).toBeCloseTo(-90, 0);
 });
 
-it('ignores the yaw in spatial mode', () => {
+test('ignores the yaw in spatial mode', () => {
   expect(startWithHeadTurnedLeft('spatial', 90).status[Status.HeadYawDegrees]).toBe(0);
 });
 
-it('takes the direction at the start of tracking as straight ahead', () => {
+test('takes the direction at the start of tracking as straight ahead', () => {
   const synth = startWithHeadTurnedLeft('spatial', 170);
 
   applyScene(synth, createScene('headTracked'));
@@ -43,7 +43,7 @@ it('takes the direction at the start of tracking as straight ahead', () => {
   expect(synth.status[Status.HeadYawDegrees]).toBeCloseTo(-20, 0);
 });
 
-it('recenters on request', () => {
+test('recenters on request', () => {
   const synth = startWithHeadTurnedLeft('headTracked', 90);
 
   applyParameterValues(synth, { RecenterSerial: 1 });
@@ -52,7 +52,7 @@ it('recenters on request', () => {
   expect(synth.status[Status.HeadYawDegrees]).toBeCloseTo(0, 1);
 });
 
-it('lets the reference follow a head that stays turned', () => {
+test('lets the reference follow a head that stays turned', () => {
   const synth = startWithHeadTurnedLeft('headTracked', 90);
 
   renderSeconds(synth, 30);
@@ -60,7 +60,7 @@ it('lets the reference follow a head that stays turned', () => {
   expect(synth.status[Status.HeadYawDegrees]).toBeCloseTo(-70, 0);
 });
 
-it.each([NaN, Infinity])('keeps the last yaw when the sensor reports %f', (degrees) => {
+test.each([NaN, Infinity])('keeps the last yaw when the sensor reports %f', (degrees) => {
   const synth = startWithHeadTurnedLeft('headTracked', 45);
 
   turnHeadLeft(synth, degrees);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { renderScene } from '../../scripts/audio/scene';
 import { getBandPowerDb, measurePowerSpectrum, measureSlopeDbPerOctave } from '../../scripts/audio/spectrum';
 import { measureRmsDb } from '../../scripts/audio/statistics';
@@ -18,16 +18,16 @@ describe('stereo panning', () => {
     return measureRmsDb(right) - measureRmsDb(left);
   }
 
-  it.each([0, 180])('centers azimuth %i°', (azimuthDeg) => {
+  test.each([0, 180])('centers azimuth %i°', (azimuthDeg) => {
     expect(Math.abs(measureRightBiasDb(azimuthDeg))).toBeLessThan(0.2);
   });
 
-  it('pans further right from 30° to 90°', () => {
+  test('pans further right from 30° to 90°', () => {
     expect(measureRightBiasDb(30)).toBeGreaterThan(4);
     expect(measureRightBiasDb(90)).toBeGreaterThan(15);
   });
 
-  it('pans 270° to the left', () => {
+  test('pans 270° to the left', () => {
     expect(measureRightBiasDb(270)).toBeLessThan(-15);
   });
 });
@@ -37,15 +37,15 @@ describe('distance', () => {
     return measureSceneLoudnessLufs({ nodes: [{ ...RUMBLE_NODE, level: 0.4, distance }], space: { echo } });
   }
 
-  it.each([0.125, 0.25, 0.5])('loses 6 dB when %f doubles', (distance) => {
+  test.each([0.125, 0.25, 0.5])('loses 6 dB when %f doubles', (distance) => {
     expect(measureRumbleLufs(distance, 0) - measureRumbleLufs(2 * distance, 0)).toBeCloseTo(6, 1);
   });
 
-  it('has a constant gain below 0.125', () => {
+  test('has a constant gain below 0.125', () => {
     expect(measureRumbleLufs(0, 0)).toBeCloseTo(measureRumbleLufs(0.125, 0), 2);
   });
 
-  it('raises the share of reverberation', () => {
+  test('raises the share of reverberation', () => {
     const [nearDb, farDb] = [0.2, 0.9].map(
       (distance) => measureRumbleLufs(distance, 0.5) - measureRumbleLufs(distance, 0),
     );
@@ -53,7 +53,7 @@ describe('distance', () => {
     expect(farDb).toBeGreaterThan(nearDb + 1.5);
   });
 
-  it('darkens the sound', () => {
+  test('darkens the sound', () => {
     const [nearSlope, farSlope] = [0.2, 1].map((distance) =>
       measureSlopeDbPerOctave(renderScene({ nodes: [{ distance }], space: { echo: 0 } }, 2).left, 2000, 8000),
     );
@@ -97,7 +97,7 @@ describe('zipper noise', () => {
     ],
   ])('of %s', (_, getPose) => {
     // 8 kHz lies in the pinna notch, whose depth changes by 33 dB over a turn.
-    it.each([500, 1500, 4500, 8000])('stays 60 dB below a tone of %i Hz', (frequencyHz) => {
+    test.each([500, 1500, 4500, 8000])('stays 60 dB below a tone of %i Hz', (frequencyHz) => {
       const spectrum = measurePowerSpectrum(renderMovingTone(frequencyHz, getPose));
 
       // Steps at the block rate put their first sidebands 375 Hz from the tone.

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { applyScene, renderSeconds, startScene } from '../../scripts/audio/scene';
 import { getBandPowerDb, measurePowerSpectrum, measureSlopeDbPerOctave } from '../../scripts/audio/spectrum';
 import { convertPowerToDb, measurePeak, measureRmsDb, measureWindowPowers } from '../../scripts/audio/statistics';
@@ -19,7 +19,7 @@ function renderChange(oldNodes, newNodes) {
   return renderSeconds(synth, 2).left;
 }
 
-it.each([
+test.each([
   ['the same slot', [{ ...WHITE_NODE, serial: 2 }]],
   ['another slot', [undefined, WHITE_NODE]],
 ])('holds the power constant while crossfading to %s', (_, newNodes) => {
@@ -28,7 +28,7 @@ it.each([
   expect(Math.max(...levelsDb) - Math.min(...levelsDb)).toBeLessThan(0.5);
 });
 
-it('keeps the previous sound, 3 dB down, in the middle of a crossfade', () => {
+test('keeps the previous sound, 3 dB down, in the middle of a crossfade', () => {
   const [steadyDb, fadingDb] = [WHITE_NODE, { ...RUMBLE_NODE, serial: 2 }].map((newNode) =>
     getBandPowerDb(measurePowerSpectrum(sliceSeconds(renderChange([WHITE_NODE], [newNode]), 0.5, 0.7)), 2000, 16000),
   );
@@ -36,17 +36,17 @@ it('keeps the previous sound, 3 dB down, in the middle of a crossfade', () => {
   expect(fadingDb - steadyDb).toBeCloseTo(-3, 0);
 });
 
-it('brings an added node within 3 dB of its level in 150 ms', () => {
+test('brings an added node within 3 dB of its level in 150 ms', () => {
   const samples = renderChange([], [WHITE_NODE]);
 
   expect(measureRmsDb(sliceSeconds(samples, 0.14, 0.16))).toBeGreaterThan(measureRmsDb(sliceSeconds(samples, 1)) - 3);
 });
 
-it('silences a deleted node after 1.2 s', () => {
+test('silences a deleted node after 1.2 s', () => {
   expect(measurePeak(sliceSeconds(renderChange([WHITE_NODE], []), 1.21))).toBe(0);
 });
 
-it('ends on the last of many rapid replacements', () => {
+test('ends on the last of many rapid replacements', () => {
   const synth = startScene(createDryScene([WHITE_NODE]));
   for (let serial = 2; serial <= 12; serial++) {
     renderSeconds(synth, 0.07);

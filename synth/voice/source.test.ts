@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { ENVIRONMENTS } from '@/models/sound-node';
 import { measureLoudnessLufs, measureMomentaryLoudnessLufs } from '../../scripts/audio/loudness';
 import { applyScene, renderScene, renderSeconds, startScene } from '../../scripts/audio/scene';
@@ -18,14 +18,14 @@ describe.each(ENVIRONMENTS.filter((env) => env !== 'none'))('%s without noise', 
     (node) => renderScene(createScene({ env, ...node }), 10).left,
   );
 
-  it('darkens and brightens with tilt', () => {
+  test('darkens and brightens with tilt', () => {
     const neutralSlope = measureSlopeDbPerOctave(neutral);
 
     expect(measureSlopeDbPerOctave(dark) - neutralSlope).toBeLessThan(-1);
     expect(measureSlopeDbPerOctave(bright) - neutralSlope).toBeGreaterThan(1);
   });
 
-  it('loses bass and treble at width 0', () => {
+  test('loses bass and treble at width 0', () => {
     const [neutralSpectrum, narrowSpectrum] = [neutral, narrow].map((samples) => measurePowerSpectrum(samples));
 
     const gainsDb = [50, 16000].map(
@@ -35,7 +35,7 @@ describe.each(ENVIRONMENTS.filter((env) => env !== 'none'))('%s without noise', 
     expect(Math.max(...gainsDb)).toBeLessThan(-3);
   });
 
-  it('keeps its loudness within 3 LU at the limits of tilt and width', () => {
+  test('keeps its loudness within 3 LU at the limits of tilt and width', () => {
     const changesLu = [dark, bright, narrow].map(
       (samples) => measureLoudnessLufs([samples]) - measureLoudnessLufs([neutral]),
     );
@@ -44,7 +44,7 @@ describe.each(ENVIRONMENTS.filter((env) => env !== 'none'))('%s without noise', 
   });
 });
 
-it('still follows tilt at width 0', () => {
+test('still follows tilt at width 0', () => {
   const [darkSlope, brightSlope] = [-1, 1].map((tilt) =>
     measureSlopeDbPerOctave(renderScene(createScene({ env: 'fan', width: 0, tilt }), 2).left),
   );
@@ -52,7 +52,7 @@ it('still follows tilt at width 0', () => {
   expect(brightSlope - darkSlope).toBeGreaterThan(2);
 });
 
-it('leaves an environment unfiltered from the default width up', () => {
+test('leaves an environment unfiltered from the default width up', () => {
   const [defaultWidth, fullWidth] = [0.85, 1].map(
     (width) => renderScene(createScene({ env: 'rain', width }), 0.1).left,
   );
@@ -68,7 +68,7 @@ describe('environment mix', () => {
     );
   }
 
-  it.each([
+  test.each([
     [0, 0],
     [0.5, 3],
     [1, 9.5],
@@ -76,14 +76,14 @@ describe('environment mix', () => {
     expect(Math.abs(measureGainOverNoiseDb(envMix) - expectedLu)).toBeLessThan(1);
   });
 
-  it('has no effect without noise', () => {
+  test('has no effect without noise', () => {
     const [lowLufs, highLufs] = [0, 1].map((envMix) => measureSceneLoudnessLufs(createScene({ env: 'fan', envMix })));
 
     expect(lowLufs).toBe(highLufs);
   });
 });
 
-it.each([
+test.each([
   ['noise to an environment', { noiseOn: true }, { env: 'fan' }],
   ['one environment to another', { env: 'fan' }, { env: 'rain' }],
 ])('crossfades from %s without a gap', (_, oldNode, newNode) => {
@@ -96,7 +96,7 @@ it.each([
   expect(Math.min(...measureMomentaryLoudnessLufs([left, right]))).toBeGreaterThan(-28);
 });
 
-it('fades in an environment that was last switched off during a pause', () => {
+test('fades in an environment that was last switched off during a pause', () => {
   const synth = startScene(createScene({ env: 'fan' }));
   renderSeconds(synth, 1);
   applyScene(synth, createScene({}));
@@ -109,19 +109,19 @@ it('fades in an environment that was last switched off during a pause', () => {
   expect(measurePeak(renderSeconds(synth, 0.005).left)).toBeLessThan(0.002);
 });
 
-it('is silent with neither noise nor an environment', () => {
+test('is silent with neither noise nor an environment', () => {
   expect(measurePeak(renderScene(createScene({}), 0.5).left)).toBe(0);
 });
 
 describe('reported level', () => {
-  it.each([0.2, 0.66, 1])('is about 1 for steady noise of color %f', (color) => {
+  test.each([0.2, 0.66, 1])('is about 1 for steady noise of color %f', (color) => {
     expect(getMean(traceNodeStatus(startScene({ nodes: [{ color, level: 0.2 }] }), NodeStatus.Level, 5))).toBeCloseTo(
       1,
       1,
     );
   });
 
-  it('follows the songs of birds', () => {
+  test('follows the songs of birds', () => {
     const levels = traceNodeStatus(startScene(createScene({ env: 'birds' })), NodeStatus.Level, 20);
 
     expect(Math.max(...levels)).toBeGreaterThan(1.5);

@@ -1,5 +1,5 @@
 import { SPECTRUM_BAND_COUNT, SPECTRUM_MAX_HZ, SPECTRUM_MIN_HZ } from '@synth/constants';
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { fitSlope } from '../../scripts/audio/statistics';
 import { startPlayingRuntime } from '../support/start-host-runtime';
 
@@ -23,10 +23,10 @@ async function measureAnalyzerSlopeDbPerOctave(colors) {
   );
 }
 
-it('shows a downward slope at color 0', async () => {
+test('shows a downward slope at color 0', async () => {
   expect(await measureAnalyzerSlopeDbPerOctave([0])).toBeLessThan(-7);
 });
 
-it('shows an upward slope after moving on to color 1', async () => {
+test('shows an upward slope after moving on to color 1', async () => {
   expect(await measureAnalyzerSlopeDbPerOctave([0, 1])).toBeGreaterThan(7);
 });

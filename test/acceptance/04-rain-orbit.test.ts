@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { convertPowerToDb, measurePeak, measureRmsDb, measureWindowPowers } from '../../scripts/audio/statistics';
 import { SAMPLE_RATE } from '../../scripts/audio/stereo-audio';
 import { AUDIBLE_LEVEL_DB, flushCommands, startHostRuntime } from '../support/start-host-runtime';
@@ -20,21 +20,21 @@ async function renderNode(settings, seconds) {
   return (await startNode(settings)).host.renderSeconds(seconds);
 }
 
-it('plays rain, whose drops give it a higher crest factor than noise has', async () => {
+test('plays rain, whose drops give it a higher crest factor than noise has', async () => {
   const { left } = await renderNode(RAIN, 10);
 
   expect(measureRmsDb(left)).toBeGreaterThan(AUDIBLE_LEVEL_DB);
   expect(measureCrestFactorDb(left)).toBeGreaterThan(16);
 });
 
-it('contains no noise: the color does not change a single sample', async () => {
+test('contains no noise: the color does not change a single sample', async () => {
   const black = await renderNode({ ...RAIN, color: 0 }, 1);
   const violet = await renderNode({ ...RAIN, color: 1 }, 1);
 
   expect(measurePeak(black.left.map((sample, index) => sample - violet.left[index]))).toBe(0);
 });
 
-it('orbits to the right, behind, to the left and back to the front in two minutes', async () => {
+test('orbits to the right, behind, to the left and back to the front in two minutes', async () => {
   const { left, right } = await renderNode(ORBITING_RAIN, 124);
 
   const [leftPowers, rightPowers] = [left, right].map((samples) =>
@@ -47,7 +47,7 @@ it('orbits to the right, behind, to the left and back to the front in two minute
   expect(Math.abs(getRightBiasDb(120))).toBeLessThan(2);
 });
 
-it('reports the azimuth of the orbit', async () => {
+test('reports the azimuth of the orbit', async () => {
   const app = await startNode(ORBITING_RAIN);
   const listener = vi.fn();
   app.services.engine.onActivity(listener);

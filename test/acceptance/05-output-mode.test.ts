@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { WIRED_HEADPHONES } from '../fakes/audio-routes';
 import { startHostRuntime } from '../support/start-host-runtime';
 
-it('switches from Stereo to Spatial when headphones connect', async () => {
+test('switches from Stereo to Spatial when headphones connect', async () => {
   const { host, stores } = await startHostRuntime();
   expect(stores.output.getState()).toMatchObject({ mode: 'stereo', modeUserSet: false });
 
@@ -10,14 +10,14 @@ it('switches from Stereo to Spatial when headphones connect', async () => {
   expect(stores.output.getState()).toMatchObject({ mode: 'spatial', modeUserSet: false });
 });
 
-it('switches back to Stereo when headphones disconnect', async () => {
+test('switches back to Stereo when headphones disconnect', async () => {
   const { host, stores } = await startHostRuntime({ route: WIRED_HEADPHONES });
   host.disconnectDevice();
 
   expect(stores.output.getState().mode).toBe('stereo');
 });
 
-it('keeps a manually chosen Stereo when headphones reconnect', async () => {
+test('keeps a manually chosen Stereo when headphones reconnect', async () => {
   const { host, stores, playback } = await startHostRuntime({ route: WIRED_HEADPHONES });
   playback.selectOutputMode('stereo');
   host.disconnectDevice();

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { measurePeak } from '../../scripts/audio/statistics';
 import { AUDIBLE_LEVEL_DB, startPlayingRuntime } from '../support/start-host-runtime';
 
@@ -10,19 +10,19 @@ async function startLockedRuntime() {
   return app;
 }
 
-it('continues to play on a locked phone', async () => {
+test('continues to play on a locked phone', async () => {
   const app = await startLockedRuntime();
 
   expect(app.renderLevelDb()).toBeGreaterThan(AUDIBLE_LEVEL_DB);
 });
 
-it('shows the preset name on the lock screen', async () => {
+test('shows the preset name on the lock screen', async () => {
   const app = await startLockedRuntime();
 
   expect(app.getDeviceState()).toMatchObject({ hasControls: true, nowPlaying: { title: 'Stream' } });
 });
 
-it('stops the audio on a lock-screen pause', async () => {
+test('stops the audio on a lock-screen pause', async () => {
   const app = await startLockedRuntime();
   app.host.stopWithReason('remotePause');
   await app.advanceSeconds(5);
@@ -31,7 +31,7 @@ it('stops the audio on a lock-screen pause', async () => {
   expect(app.getPlaybackState().isPlaying).toBe(false);
 });
 
-it('plays again on a lock-screen Play', async () => {
+test('plays again on a lock-screen Play', async () => {
   const app = await startLockedRuntime();
   app.host.stopWithReason('remotePause');
   app.host.pressRemotePlay();

@@ -26,7 +26,7 @@ function advanceSeconds(app, seconds) {
 }
 
 describe('without a timer', () => {
-  it('shows the clock and the mix', async () => {
+  test('shows the clock and the mix', async () => {
     await renderPlayer();
 
     expect(screen.getByText('11:00 PM')).toBeOnTheScreen();
@@ -34,14 +34,14 @@ describe('without a timer', () => {
     expect(screen.getByText('Rain')).toBeOnTheScreen();
   });
 
-  it('says when the trial will stop the sound', async () => {
+  test('says when the trial will stop the sound', async () => {
     const app = await renderPlayer();
     await act(() => app.stores.entitlement.setState(createUnpaidEntitlement(TRIAL_SECONDS - 2 * 3600)));
 
     expect(screen.getByText('The sound will stop at 1:00 AM')).toBeOnTheScreen();
   });
 
-  it('pauses', async () => {
+  test('pauses', async () => {
     const app = await renderPlayer();
     await pressControl('button', 'Pause');
     await advanceSeconds(app, 1);
@@ -50,14 +50,14 @@ describe('without a timer', () => {
     expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
 
-  it('sets the volume', async () => {
+  test('sets the volume', async () => {
     const app = await renderPlayer();
     await adjustControl('Volume', 'decrement');
 
     expect(app.services.engine.output.volume).toBe(0.85);
   });
 
-  it('says why the sound stopped, without a toast', async () => {
+  test('says why the sound stopped, without a toast', async () => {
     const app = await renderPlayer();
     await act(() => app.services.engine.stopWithReason('focusLost'));
 
@@ -69,7 +69,7 @@ describe('without a timer', () => {
 describe('with a timer', () => {
   const timerChoice = { durationMinutes: 45, fadeMinutes: 5 };
 
-  it('counts down to the end time', async () => {
+  test('counts down to the end time', async () => {
     const app = await renderPlayer({ timerChoice });
     await advanceSeconds(app, 22);
 
@@ -77,7 +77,7 @@ describe('with a timer', () => {
     expect(screen.getByText('Fades out at 11:45 PM')).toBeOnTheScreen();
   });
 
-  it('holds the countdown while paused', async () => {
+  test('holds the countdown while paused', async () => {
     const app = await renderPlayer({ timerChoice });
     await pressControl('button', 'Pause');
     await advanceSeconds(app, 60);
@@ -86,21 +86,21 @@ describe('with a timer', () => {
     expect(screen.getByText('Counts down while the sound plays')).toBeOnTheScreen();
   });
 
-  it('says when the fade has begun', async () => {
+  test('says when the fade has begun', async () => {
     const app = await renderPlayer({ timerChoice });
     await advanceSeconds(app, 41 * 60);
 
     expect(screen.getByText('Fading out until 11:45 PM')).toBeOnTheScreen();
   });
 
-  it('extends by 15 minutes', async () => {
+  test('extends by 15 minutes', async () => {
     await renderPlayer({ timerChoice });
     await pressControl('button', 'Add 15 min');
 
     expect(screen.getByText('1 h')).toBeOnTheScreen();
   });
 
-  it('cancels with All night', async () => {
+  test('cancels with All night', async () => {
     await renderPlayer({ timerChoice });
     await pressControl('button', 'All night');
 
@@ -115,35 +115,35 @@ describe('the touch lock', () => {
     return { ...app, unlockButton: screen.getByRole('button', { name: 'Hold to unlock' }) };
   }
 
-  it('removes every other control', async () => {
+  test('removes every other control', async () => {
     await renderLockedPlayer();
 
     expect(screen.getAllByRole('button')).toHaveLength(1);
     expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
-  it('ignores rotation', async () => {
+  test('ignores rotation', async () => {
     const app = await renderLockedPlayer();
     await act(() => app.services.orientation.rotateDevice('left'));
 
     expect(app.getPathname()).toBe('/player');
   });
 
-  it('ignores a short hold', async () => {
+  test('ignores a short hold', async () => {
     const { unlockButton } = await renderLockedPlayer();
     await userEvent.longPress(unlockButton, { duration: 1000 });
 
     expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull();
   });
 
-  it('releases after a long hold', async () => {
+  test('releases after a long hold', async () => {
     const { unlockButton } = await renderLockedPlayer();
     await userEvent.longPress(unlockButton, { duration: 1600 });
 
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
-  it("releases on a screen reader's activation", async () => {
+  test("releases on a screen reader's activation", async () => {
     const { unlockButton } = await renderLockedPlayer();
     await fireEvent(unlockButton, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
 

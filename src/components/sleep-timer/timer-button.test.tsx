@@ -15,7 +15,7 @@ async function openActiveTimerSheet() {
   return app;
 }
 
-it('starts a timer with two taps from the Pad', async () => {
+test('starts a timer with two taps from the Pad', async () => {
   const app = await openTimerSheet();
   await pressControl('button', '12 h');
 
@@ -23,7 +23,7 @@ it('starts a timer with two taps from the Pad', async () => {
   expect(screen.getByRole('button', { name: 'Sleep timer, 12 h left' })).toBeOnTheScreen();
 });
 
-it('plays a paused mix when a timer starts', async () => {
+test('plays a paused mix when a timer starts', async () => {
   const app = await openTimerSheet();
   await act(() => app.stores.mix.getState().addNode());
   await pressControl('button', '30 min');
@@ -31,13 +31,13 @@ it('plays a paused mix when a timer starts', async () => {
   expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
 });
 
-it('marks no duration while no timer runs', async () => {
+test('marks no duration while no timer runs', async () => {
   await openTimerSheet();
 
   expect(screen.queryByRole('button', { selected: true })).toBeNull();
 });
 
-it('starts a timer that ends at a clock time', async () => {
+test('starts a timer that ends at a clock time', async () => {
   await openTimerSheet();
   await pressControl('radio', 'Play until');
   await pressControl('button', '1 h earlier');
@@ -47,7 +47,7 @@ it('starts a timer that ends at a clock time', async () => {
   expect(screen.getByRole('button', { name: 'Sleep timer, 7 h 5 min left' })).toBeOnTheScreen();
 });
 
-it('shows no timer once a clock time has passed during a pause', async () => {
+test('shows no timer once a clock time has passed during a pause', async () => {
   await openTimerSheet();
   await pressControl('radio', 'Play until');
   await pressControl('button', 'Play until 7:00 AM');
@@ -57,21 +57,21 @@ it('shows no timer once a clock time has passed during a pause', async () => {
   expect(screen.getByRole('button', { name: 'Sleep timer' })).toBeOnTheScreen();
 });
 
-it("changes the current timer's fade", async () => {
+test("changes the current timer's fade", async () => {
   const app = await openActiveTimerSheet();
   await adjustControl('Fade-out', 'increment');
 
   expect(app.stores.playback.getState().timer.fadeSeconds).toBe(6 * 60);
 });
 
-it('turns the timer off', async () => {
+test('turns the timer off', async () => {
   const app = await openActiveTimerSheet();
   await pressControl('button', 'Turn off');
 
   expect(app.services.engine.getSleepTimerSeconds()).toBe(0);
 });
 
-it('marks the last duration', async () => {
+test('marks the last duration', async () => {
   await openActiveTimerSheet();
 
   expect(screen.getByRole('button', { name: '30 min', selected: true })).toBeOnTheScreen();

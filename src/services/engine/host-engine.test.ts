@@ -1,6 +1,6 @@
 import { MAX_NODE_COUNT, SPECTRUM_BAND_COUNT } from '@synth/constants';
 import { getNodeParameterIndex, NodeParameter, Parameter } from '@synth/parameter-layout';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { flushCommands, startHostRuntime, startPlayingRuntime } from '../../../test/support/start-host-runtime';
 import { IDLE_ACTIVITY, SILENT_SPECTRUM } from './engine-activity';
 import { POLL_INTERVAL_MS } from './engine-monitor';
@@ -29,7 +29,7 @@ function renderAndPoll(app) {
 }
 
 describe('parameters', () => {
-  it('replaces a full mix in one write, with a new serial in every slot', async () => {
+  test('replaces a full mix in one write, with a new serial in every slot', async () => {
     const app = await startHostRuntime();
     const writes = recordWrites(app);
     const { addNode, loadMix } = app.stores.mix.getState();
@@ -41,7 +41,7 @@ describe('parameters', () => {
     expect(new Set([0, ...previousSerials, ...getSerials(writes[0])]).size).toBe(2 * MAX_NODE_COUNT + 1);
   });
 
-  it("keeps a node's slot and serial when it is edited and another is removed", async () => {
+  test("keeps a node's slot and serial when it is edited and another is removed", async () => {
     const app = await startHostRuntime();
     const writes = recordWrites(app);
     const { mix, addNode, updateNode, removeNode } = app.stores.mix.getState();
@@ -62,7 +62,7 @@ describe('output seconds', () => {
     return { ...app, meter };
   }
 
-  it('include the fraction of a second before a stop', async () => {
+  test('include the fraction of a second before a stop', async () => {
     const app = await startCountingRuntime();
     await app.advanceSeconds(2);
     app.renderLevelDb(0.4);
@@ -72,7 +72,7 @@ describe('output seconds', () => {
     expect(app.meter.seconds).toBeCloseTo(2.4, 1);
   });
 
-  it('continue across a reinitialized synthesizer', async () => {
+  test('continue across a reinitialized synthesizer', async () => {
     const app = await startCountingRuntime();
     await app.advanceSeconds(5);
     app.host.stopWithReason('synthesizerTrapped');
@@ -83,7 +83,7 @@ describe('output seconds', () => {
 });
 
 describe('monitoring', () => {
-  it('reports activity under the node id', async () => {
+  test('reports activity under the node id', async () => {
     const app = await startPlayingRuntime();
     const nodeId = app.stores.mix.getState().addNode({ azimuthDeg: 90 });
     const listener = vi.fn();
@@ -96,7 +96,7 @@ describe('monitoring', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['onActivity', IDLE_ACTIVITY],
     ['onSpectrum', SILENT_SPECTRUM],
   ])('%s reports silence once when output stops', async (methodName, expectedValue) => {
@@ -110,7 +110,7 @@ describe('monitoring', () => {
     expect(listener.mock.calls).toEqual([[expectedValue]]);
   });
 
-  it('requests the spectrum only while it has a listener', async () => {
+  test('requests the spectrum only while it has a listener', async () => {
     const app = await startPlayingRuntime();
     const writes = recordWrites(app);
     const listener = vi.fn();
@@ -122,7 +122,7 @@ describe('monitoring', () => {
     expect(writes.map((parameters) => parameters[Parameter.SpectrumEnabled])).toEqual([1, 0]);
   });
 
-  it('stops polling with the last listener', async () => {
+  test('stops polling with the last listener', async () => {
     const app = await startPlayingRuntime();
     const removeListener = app.services.engine.onActivity(vi.fn());
     removeListener();
@@ -132,7 +132,7 @@ describe('monitoring', () => {
     expect(readStatus).not.toHaveBeenCalled();
   });
 
-  it('neither polls nor requests the spectrum in the background', async () => {
+  test('neither polls nor requests the spectrum in the background', async () => {
     const app = await startPlayingRuntime();
     const writes = recordWrites(app);
     app.services.engine.onActivity(vi.fn());
@@ -147,7 +147,7 @@ describe('monitoring', () => {
 });
 
 describe('the microphone', () => {
-  it('reports its spectrum while playback is paused', async () => {
+  test('reports its spectrum while playback is paused', async () => {
     const app = await startHostRuntime();
     const listener = vi.fn();
     app.services.engine.onMicrophoneSpectrum(listener, vi.fn());
@@ -158,7 +158,7 @@ describe('the microphone', () => {
     expect(Math.max(...listener.mock.lastCall[0])).toBeGreaterThan(-40);
   });
 
-  it('is held only in the foreground', async () => {
+  test('is held only in the foreground', async () => {
     const app = await startHostRuntime();
     app.services.engine.onMicrophoneSpectrum(vi.fn(), vi.fn());
     app.services.system.setForeground(false);
@@ -168,7 +168,7 @@ describe('the microphone', () => {
     expect(app.host.analyzer).not.toBeNull();
   });
 
-  it('is released with the last listener', async () => {
+  test('is released with the last listener', async () => {
     const app = await startHostRuntime();
     const removeListener = app.services.engine.onMicrophoneSpectrum(vi.fn(), vi.fn());
     removeListener();
@@ -176,7 +176,7 @@ describe('the microphone', () => {
     expect(app.host.analyzer).toBeNull();
   });
 
-  it('reports a failed start', async () => {
+  test('reports a failed start', async () => {
     const app = await startHostRuntime();
     const error = new Error('The microphone is in use.');
     vi.spyOn(app.host, 'startMicrophone').mockRejectedValue(error);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getBandPowerDb, getSpectralCentroidHz, measurePowerSpectrum } from '../../../scripts/audio/spectrum';
 import { getMean, measureRmsDb } from '../../../scripts/audio/statistics';
 import { SAMPLE_RATE, sliceSeconds } from '../../../scripts/audio/stereo-audio';
@@ -54,7 +54,7 @@ function measureSongBandDb(amount) {
 describe('Bird', () => {
   const whistler = createSpecies(new Syllable(200, 0, [3000, 3000]));
 
-  it('sweeps along the contour of a syllable', () => {
+  test('sweeps along the contour of a syllable', () => {
     const samples = renderBird(createSpecies(new Syllable(1000, 0, [2000, 4000])));
     const [{ startSeconds, endSeconds }] = findSoundEvents(samples, MIN_SYLLABLE_GAP_SECONDS);
     const startHz = measureCentroidHz(sliceSeconds(samples, startSeconds, startSeconds + 0.05));
@@ -62,19 +62,19 @@ describe('Bird', () => {
     expect(Math.abs(endHz / startHz - 2)).toBeLessThan(0.15);
   });
 
-  it('trills with sidebands at the trill rate', () => {
+  test('trills with sidebands at the trill rate', () => {
     const samples = renderBird(createSpecies(new Syllable(1000, 0, [1000, 1000]).setTrill(80, 0.05)));
     const sidebandHz = measurePeakFrequencyHz(samples) - 80;
     const sidebandDb = getBandPowerDb(measurePowerSpectrum(samples), sidebandHz - 15, sidebandHz + 15);
     expect(sidebandDb - measureRmsDb(samples)).toBeGreaterThan(-12);
   });
 
-  it('replies within a second, even in an inactive woodland', () => {
+  test('replies within a second, even in an inactive woodland', () => {
     const [reply] = findSoundEvents(renderBird(whistler, { activity: 0.01 }), MIN_SYLLABLE_GAP_SECONDS);
     expect(reply.startSeconds).toBeLessThan(1);
   });
 
-  it('sings more often in an active woodland', () => {
+  test('sings more often in an active woodland', () => {
     const [inactiveCount, activeCount] = [0.5, 2].map(
       (activity) =>
         findSoundEvents(renderBird(whistler, { seconds: 30, restSeconds: 3, activity }), MIN_SYLLABLE_GAP_SECONDS)
@@ -91,21 +91,21 @@ describe('Woodland', () => {
     return woodland.activity;
   }
 
-  it('makes calm birds take turns', () => {
+  test('makes calm birds take turns', () => {
     expect(getActivity(0, 0)).toBeGreaterThan(10 * getActivity(0, 2));
   });
 
-  it('lets restless birds overlap', () => {
+  test('lets restless birds overlap', () => {
     expect(getActivity(1, 2)).toBe(getActivity(1, 0));
   });
 });
 
 describe('Birds', () => {
-  it('has at least five species', () => {
+  test('has at least five species', () => {
     expect(ALL_SPECIES.length).toBeGreaterThanOrEqual(5);
   });
 
-  it('separates every two species by at least 30% in pitch or rhythm', () => {
+  test('separates every two species by at least 30% in pitch or rhythm', () => {
     const speciesFeatures = ALL_SPECIES.map(measureSongFeatures);
     for (const [speciesIndex, first] of speciesFeatures.entries()) {
       for (const second of speciesFeatures.slice(speciesIndex + 1)) {
@@ -115,13 +115,13 @@ describe('Birds', () => {
     }
   });
 
-  it('leaves silences between songs at amount 0', () => {
+  test('leaves silences between songs at amount 0', () => {
     const levelsDb = measureSongBandDb(0);
     const silentLevelsDb = levelsDb.filter((levelDb) => levelDb < Math.max(...levelsDb) - 25);
     expect(silentLevelsDb.length / levelsDb.length).toBeGreaterThan(0.25);
   });
 
-  it('keeps the air audible in those silences', () => {
+  test('keeps the air audible in those silences', () => {
     expect(Math.min(...measureSongBandDb(0))).toBeGreaterThan(-70);
   });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getSpectralCentroidHz, measurePowerSpectrum } from '../../../scripts/audio/spectrum';
 import { measureRmsDb } from '../../../scripts/audio/statistics';
 import { SAMPLE_RATE, sliceSeconds } from '../../../scripts/audio/stereo-audio';
@@ -29,11 +29,11 @@ function renderCricket(species, { seed = 1, seconds = 5, restlessness = 0 } = {}
 }
 
 describe.each(Object.entries({ FIELD_CRICKET, TREE_CRICKET, TRILLING_CRICKET }))('%s', (_name, species) => {
-  it('sings near the carrier of its species', () => {
+  test('sings near the carrier of its species', () => {
     expect(Math.abs(measurePeakFrequencyHz(renderCricket(species)) / species.carrierHz - 1)).toBeLessThan(0.08);
   });
 
-  it('makes a chirp of separate pulses', () => {
+  test('makes a chirp of separate pulses', () => {
     const samples = renderCricket(species);
     const [chirp] = findSoundEvents(samples, MIN_CHIRP_GAP_SECONDS);
     const pulses = findSoundEvents(sliceSeconds(samples, 0, chirp.endSeconds), MIN_PULSE_GAP_SECONDS);
@@ -43,12 +43,12 @@ describe.each(Object.entries({ FIELD_CRICKET, TREE_CRICKET, TRILLING_CRICKET }))
 });
 
 describe('Crickets', () => {
-  it('gives each individual its own carrier', () => {
+  test('gives each individual its own carrier', () => {
     const carriersHz = [1, 2, 3, 4].map((seed) => measurePeakFrequencyHz(renderCricket(FIELD_CRICKET, { seed })));
     expect(new Set(carriersHz).size).toBe(4);
   });
 
-  it('rests an individual more often when restless', () => {
+  test('rests an individual more often when restless', () => {
     const [calmBoutCount, restlessBoutCount] = [0, 1].map(
       (restlessness) =>
         findSoundEvents(renderCricket(FIELD_CRICKET, { seconds: 120, restlessness }), MIN_REST_SECONDS).length,
@@ -57,7 +57,7 @@ describe('Crickets', () => {
     expect(restlessBoutCount).toBeGreaterThan(2 * calmBoutCount);
   });
 
-  it('centers a far chorus on the carrier of its species', () => {
+  test('centers a far chorus on the carrier of its species', () => {
     const field = createOutdoorField();
     const meadow = new Meadow(SAMPLE_RATE, new Random(1));
     const chorus = new FarChorus(field, new Random(2), TREE_CRICKET);
@@ -68,7 +68,7 @@ describe('Crickets', () => {
     expect(getSpectralCentroidHz(measurePowerSpectrum(mid)) / TREE_CRICKET.carrierHz).toBeCloseTo(1, 1);
   });
 
-  it('fills the gaps between chirps with the far chorus', () => {
+  test('fills the gaps between chirps with the far chorus', () => {
     const samples = sliceSeconds(renderEnvironment(Crickets).mid, 1);
     const levelsDb = measureBandEnvelopeDb(samples, FIELD_CRICKET.carrierHz, 0.05);
     expect(Math.min(...levelsDb) - measureRmsDb(samples)).toBeGreaterThan(-18);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getBandPowerDb, measurePowerSpectrum } from '../../../scripts/audio/spectrum';
 import { renderEnvironment } from '../../../test/support/render-environment';
 import { measurePeakFrequencyHz } from '../../../test/support/render-layer';
@@ -21,7 +21,7 @@ function measureAirflowRangeDb(restlessness) {
 }
 
 describe('Fan', () => {
-  it.each([
+  test.each([
     { amount: 0, expectedHz: 132 },
     { amount: 0.5, expectedHz: 165 },
     { amount: 1, expectedHz: 197 },
@@ -30,20 +30,20 @@ describe('Fan', () => {
     expect(measurePeakFrequencyHz(mid, FFT_SIZE) / expectedHz).toBeCloseTo(1, 1);
   });
 
-  it('has a second harmonic of the blade-passing tone', () => {
+  test('has a second harmonic of the blade-passing tone', () => {
     const { mid } = renderEnvironment(Fan, { seconds: 4 });
     expect(measureProminenceDb(mid, 2 * measurePeakFrequencyHz(mid, FFT_SIZE))).toBeGreaterThan(10);
   });
 
-  it.each([0.3, 1])('hums at 120 Hz at amount %f', (amount) => {
+  test.each([0.3, 1])('hums at 120 Hz at amount %f', (amount) => {
     expect(measureProminenceDb(renderEnvironment(Fan, { amount }).mid, 120)).toBeGreaterThan(3);
   });
 
-  it('has a steady airflow at restlessness 0', () => {
+  test('has a steady airflow at restlessness 0', () => {
     expect(measureAirflowRangeDb(0)).toBeLessThan(1.5);
   });
 
-  it('swivels its airflow toward and away from the listener at restlessness 1', () => {
+  test('swivels its airflow toward and away from the listener at restlessness 1', () => {
     expect(measureAirflowRangeDb(1)).toBeGreaterThan(8);
   });
 });

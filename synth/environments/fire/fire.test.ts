@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getBandPowerDb, measurePowerSpectrum } from '../../../scripts/audio/spectrum';
 import { getMean, measureRmsDb } from '../../../scripts/audio/statistics';
 import { renderEnvironment } from '../../../test/support/render-environment';
@@ -15,23 +15,23 @@ const meanTrebleDb = getMean(trebleLevelsDb);
 /** 1 for each 10 ms window that holds a crackle, otherwise 0. */
 const crackleFlags = trebleLevelsDb.map((levelDb) => Number(levelDb > meanTrebleDb + 8));
 
-it('has most of its power in a roar below 250 Hz', () => {
+test('has most of its power in a roar below 250 Hz', () => {
   expect(getBandPowerDb(measurePowerSpectrum(samples), 20, 250) - measureRmsDb(samples)).toBeGreaterThan(-3);
 });
 
-it('crackles for a small part of the time', () => {
+test('crackles for a small part of the time', () => {
   expect(getMean(crackleFlags)).toBeGreaterThan(0.02);
   expect(getMean(crackleFlags)).toBeLessThan(0.2);
 });
 
-it('crackles in clusters: a crackle makes another more likely 30 ms later', () => {
+test('crackles in clusters: a crackle makes another more likely 30 ms later', () => {
   expect(getPearsonCorrelation(crackleFlags.slice(0, -3), crackleFlags.slice(3))).toBeGreaterThan(0.05);
 });
 
-it('hisses between crackles', () => {
+test('hisses between crackles', () => {
   expect(meanTrebleDb - Math.min(...trebleLevelsDb)).toBeLessThan(18);
 });
 
-it('keeps its loudest pop within 28 dB of its RMS level', () => {
+test('keeps its loudest pop within 28 dB of its RMS level', () => {
   expect(measureCrestFactorDb(samples)).toBeLessThan(28);
 });

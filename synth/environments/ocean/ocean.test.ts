@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getMean } from '../../../scripts/audio/statistics';
 import { renderEnvironment } from '../../../test/support/render-environment';
 import {
@@ -20,26 +20,26 @@ const intervalsSeconds = crestIndices
   .slice(1)
   .map((crestIndex, index) => (crestIndex - crestIndices[index]) * WINDOW_SECONDS);
 
-it('breaks every 6 to 9 s on average', () => {
+test('breaks every 6 to 9 s on average', () => {
   expect(getMean(intervalsSeconds)).toBeGreaterThan(6);
   expect(getMean(intervalsSeconds)).toBeLessThan(9);
 });
 
-it('breaks at irregular intervals', () => {
+test('breaks at irregular intervals', () => {
   expect(getStandardDeviation(intervalsSeconds)).toBeGreaterThan(0.7);
 });
 
-it('comes in sets: a high wave tends to follow a high wave', () => {
+test('comes in sets: a high wave tends to follow a high wave', () => {
   const crestLevelsDb = crestIndices.map((index) => roarLevelsDb[index]);
   expect(getPearsonCorrelation(crestLevelsDb.slice(0, -1), crestLevelsDb.slice(1))).toBeGreaterThan(0.2);
 });
 
-it('recedes clearly between waves without falling silent', () => {
+test('recedes clearly between waves without falling silent', () => {
   expect(getRange(roarLevelsDb)).toBeGreaterThan(10);
   expect(getRange(roarLevelsDb)).toBeLessThan(22);
 });
 
-it('hisses after it roars', () => {
+test('hisses after it roars', () => {
   const hissLevelsDb = measureBandEnvelopeDb(samples, 6000, WINDOW_SECONDS);
   const hissLaterCorrelation = getPearsonCorrelation(roarLevelsDb.slice(0, -2), hissLevelsDb.slice(2));
   const hissEarlierCorrelation = getPearsonCorrelation(roarLevelsDb.slice(2), hissLevelsDb.slice(0, -2));

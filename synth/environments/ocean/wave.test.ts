@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { Random } from '../../dsp/random';
 import { SurfLevels } from './surf-levels';
 import { Wave } from './wave';
@@ -22,20 +22,20 @@ function findPeakIndex(stageName) {
   return amplitudes.indexOf(Math.max(...amplitudes));
 }
 
-it('peaks in the order of swell, break, foam and backwash', () => {
+test('peaks in the order of swell, break, foam and backwash', () => {
   const [swell, breaking, foam, backwash] = STAGE_NAMES.map(findPeakIndex);
   expect(swell).toBeLessThan(breaking);
   expect(breaking).toBeLessThan(foam);
   expect(foam).toBeLessThan(backwash);
 });
 
-it.each(STAGE_NAMES)('changes the %s stage without a step', (stageName) => {
+test.each(STAGE_NAMES)('changes the %s stage without a step', (stageName) => {
   const steps = traceStage(stageName).map((amplitude, index, amplitudes) =>
     Math.abs(amplitude - (amplitudes[index - 1] ?? 0)),
   );
   expect(Math.max(...steps)).toBeLessThan(0.04);
 });
 
-it.each(STAGE_NAMES)('ends the %s stage in silence', (stageName) => {
+test.each(STAGE_NAMES)('ends the %s stage in silence', (stageName) => {
   expect(traceStage(stageName).at(-1)).toBe(0);
 });

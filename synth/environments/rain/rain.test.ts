@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { measureSlopeDbPerOctave } from '../../../scripts/audio/spectrum';
 import { getMean } from '../../../scripts/audio/statistics';
 import { renderEnvironment } from '../../../test/support/render-environment';
@@ -14,29 +14,29 @@ function renderSteadyRain(controls = {}) {
   return renderEnvironment(Rain, { restlessness: 0, ...controls }).mid;
 }
 
-it('has a roughly pink spectrum', () => {
+test('has a roughly pink spectrum', () => {
   expect(Math.abs(measureSlopeDbPerOctave(renderSteadyRain()) + 3)).toBeLessThan(1);
 });
 
-it('has drops that stand out from the wash, but by less than 26 dB', () => {
+test('has drops that stand out from the wash, but by less than 26 dB', () => {
   const crestFactorDb = measureCrestFactorDb(renderSteadyRain());
   expect(crestFactorDb).toBeGreaterThan(17);
   expect(crestFactorDb).toBeLessThan(26);
 });
 
-it('has broadband drops, which move bands two octaves apart together', () => {
+test('has broadband drops, which move bands two octaves apart together', () => {
   const samples = renderSteadyRain();
   const [low, high] = [2000, 8000].map((centerHz) => measureBandEnvelopeDb(samples, centerHz, 0.005));
   expect(getPearsonCorrelation(low, high)).toBeGreaterThan(0.3);
 });
 
-it('merges its drops into a smoother sound as amount rises', () => {
+test('merges its drops into a smoother sound as amount rises', () => {
   const [drizzle, steady, downpour] = [0, 0.5, 1].map((amount) => measureKurtosis(renderSteadyRain({ amount })));
   expect(steady).toBeLessThan(drizzle);
   expect(downpour).toBeLessThan(steady);
 });
 
-it('keeps a wash between the drops of the lightest drizzle', () => {
+test('keeps a wash between the drops of the lightest drizzle', () => {
   const levelsDb = measureBandEnvelopeDb(renderSteadyRain({ amount: 0 }), 4000, 0.02);
   expect(getMean(levelsDb) - Math.min(...levelsDb)).toBeLessThan(10);
 });

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { measurePeak } from '../../../scripts/audio/statistics';
 import { SAMPLE_RATE } from '../../../scripts/audio/stereo-audio';
 import { renderMidSide } from '../../../test/support/render-environment';
@@ -26,43 +26,43 @@ function countSoundingFrames(samples) {
   return samples.filter((sample) => sample !== 0).length;
 }
 
-it('rings at frequencyHz throughout when pitchRise is 0', () => {
+test('rings at frequencyHz throughout when pitchRise is 0', () => {
   const frequenciesHz = measureCycleFrequenciesHz(renderBubble({ frequencyHz: 700 }).mid);
   expect(frequenciesHz[0] / 700).toBeCloseTo(1, 1);
   expect(frequenciesHz.at(-1) / 700).toBeCloseTo(1, 1);
 });
 
-it('rises in pitch as it decays', () => {
+test('rises in pitch as it decays', () => {
   const frequenciesHz = measureCycleFrequenciesHz(renderBubble({ pitchRise: 0.1 }).mid);
   expect(frequenciesHz.at(-1) / frequenciesHz[0]).toBeGreaterThan(1.3);
 });
 
-it('peaks at its amplitude', () => {
+test('peaks at its amplitude', () => {
   expect(measurePeak(renderBubble().mid)).toBeCloseTo(AMPLITUDE, 1);
 });
 
-it('rings longer when it is larger', () => {
+test('rings longer when it is larger', () => {
   const largeFrameCount = countSoundingFrames(renderBubble({ frequencyHz: 500 }).mid);
   const smallFrameCount = countSoundingFrames(renderBubble({ frequencyHz: 2000 }).mid);
   expect(largeFrameCount / smallFrameCount).toBeGreaterThan(4);
 });
 
-it('stays bounded when its pitch would rise past the Nyquist frequency', () => {
+test('stays bounded when its pitch would rise past the Nyquist frequency', () => {
   expect(measurePeak(renderBubble({ frequencyHz: 20000, pitchRise: 0.3 }).mid)).toBeLessThan(AMPLITUDE);
 });
 
-it('scales side by pan', () => {
+test('scales side by pan', () => {
   const { mid, side } = renderBubble({ pan: 0.5 });
   expect(side).toEqual(mid.map((sample) => 0.5 * sample));
 });
 
-it('ignores a bubble while every voice is active', () => {
+test('ignores a bubble while every voice is active', () => {
   const pool = createSingleVoicePool();
   pool.startBubble(1000, 0, AMPLITUDE, 0);
   expect(renderBubble({ frequencyHz: 3000, pool }).mid).toEqual(renderBubble({ frequencyHz: 1000 }).mid);
 });
 
-it('reuses a voice after its bubble ends', () => {
+test('reuses a voice after its bubble ends', () => {
   const pool = createSingleVoicePool();
   renderBubble({ pool });
   expect(measurePeak(renderBubble({ pool }).mid)).toBeCloseTo(AMPLITUDE, 1);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getBandPowerDb, measurePowerSpectrum } from '../../../scripts/audio/spectrum';
 import { measureCorrelation, measureRmsDb } from '../../../scripts/audio/statistics';
 import { sliceSeconds } from '../../../scripts/audio/stereo-audio';
@@ -25,33 +25,33 @@ function measureScatteredToDirectDb(distanceMeters) {
 }
 
 describe('CallOscillator', () => {
-  it('sounds at the requested frequency', () => {
+  test('sounds at the requested frequency', () => {
     expect(measurePeakFrequencyHz(renderDirectSound(() => 3000).mid)).toBe(3000);
   });
 
-  it('keeps its level through thousands of fast sweeps', () => {
+  test('keeps its level through thousands of fast sweeps', () => {
     const { mid } = renderDirectSound((seconds) => 4000 + 2000 * Math.sin(2 * Math.PI * 70 * seconds), {}, 30);
     expect(measureRmsDb(sliceSeconds(mid, 29))).toBeCloseTo(measureRmsDb(sliceSeconds(mid, 1, 2)), 1);
   });
 
-  it('loses 6 dB per doubling of distance at a low frequency', () => {
+  test('loses 6 dB per doubling of distance at a low frequency', () => {
     expect(measureDoublingLossDb(500)).toBeCloseTo(6, 0);
   });
 
-  it('loses more at a high frequency', () => {
+  test('loses more at a high frequency', () => {
     expect(measureDoublingLossDb(6000)).toBeGreaterThan(9);
   });
 
-  it('grows more reverberant with distance', () => {
+  test('grows more reverberant with distance', () => {
     expect(measureScatteredToDirectDb(40) - measureScatteredToDirectDb(10)).toBeCloseTo(6, 0);
   });
 
-  it('omits a second harmonic that would alias', () => {
+  test('omits a second harmonic that would alias', () => {
     const { mid } = renderDirectSound(() => 7000, { harmonicGain: 0.5 });
     expect(getBandPowerDb(measurePowerSpectrum(mid), 9000, 11000)).toBeLessThan(-100);
   });
 
-  it.each([-0.8, 0, 0.5])('correlates mid and side by its pan of %f', (pan) => {
+  test.each([-0.8, 0, 0.5])('correlates mid and side by its pan of %f', (pan) => {
     const { mid, side } = renderDirectSound(() => 3000, { pan });
     expect(measureCorrelation(mid, side)).toBeCloseTo(pan);
   });

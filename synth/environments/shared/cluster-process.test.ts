@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getMean } from '../../../scripts/audio/statistics';
 import { SAMPLE_RATE } from '../../../scripts/audio/stereo-audio';
 import { getStandardDeviation } from '../../../test/support/texture-statistics';
@@ -19,11 +19,11 @@ function countEventsPerSecond(restlessness) {
   });
 }
 
-it.each([0, 1])('keeps the mean event rate at restlessness %i', (restlessness) => {
+test.each([0, 1])('keeps the mean event rate at restlessness %i', (restlessness) => {
   expect(getMean(countEventsPerSecond(restlessness)) / EVENT_RATE_HZ).toBeCloseTo(1, 1);
 });
 
-it('spreads events less evenly as restlessness rises', () => {
+test('spreads events less evenly as restlessness rises', () => {
   const calmDeviation = getStandardDeviation(countEventsPerSecond(0));
   expect(getStandardDeviation(countEventsPerSecond(1)) / calmDeviation).toBeGreaterThan(1.8);
 });

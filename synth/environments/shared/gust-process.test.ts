@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { measurePeak, measureRmsDb } from '../../../scripts/audio/statistics';
 import { SAMPLE_RATE } from '../../../scripts/audio/stereo-audio';
 import { Random } from '../../dsp/random';
@@ -12,16 +12,16 @@ function sampleGusts(restlessness) {
 }
 
 describe('GustProcess', () => {
-  it('stays within [-1, 1]', () => {
+  test('stays within [-1, 1]', () => {
     expect(measurePeak(sampleGusts(1))).toBeLessThanOrEqual(1);
   });
 
-  it('changes by less than 0.01 per block', () => {
+  test('changes by less than 0.01 per block', () => {
     const values = sampleGusts(1);
     expect(measurePeak(values.subarray(1).map((value, index) => value - values[index]))).toBeLessThan(0.01);
   });
 
-  it('deepens with restlessness', () => {
+  test('deepens with restlessness', () => {
     expect(measureRmsDb(sampleGusts(1)) - measureRmsDb(sampleGusts(0))).toBeGreaterThan(12);
   });
 });

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { measurePowerSpectrum } from '../../../scripts/audio/spectrum';
 import { measurePeak, measureRmsDb } from '../../../scripts/audio/statistics';
 import { SAMPLE_RATE, sliceSeconds } from '../../../scripts/audio/stereo-audio';
@@ -32,7 +32,7 @@ function renderSingleImpact(maxPeak = Infinity) {
   return renderMidSide(SAMPLE_RATE / 4, (mid, side) => pool.addBlock(mid, side)).mid;
 }
 
-it.each([
+test.each([
   [0, 1000],
   [0.5, 2000],
   [1, 4000],
@@ -42,22 +42,22 @@ it.each([
   expect(peakHz / expectedHz).toBeCloseTo(1, 1);
 });
 
-it('follows the burst with a much fainter tail', () => {
+test('follows the burst with a much fainter tail', () => {
   const samples = renderSingleImpact();
   const tailRatio = measurePeak(sliceSeconds(samples, 0.01)) / measurePeak(samples);
   expect(tailRatio).toBeGreaterThan(0.01);
   expect(tailRatio).toBeLessThan(0.3);
 });
 
-it('stops rendering once the tail is inaudible', () => {
+test('stops rendering once the tail is inaudible', () => {
   expect(measurePeak(sliceSeconds(renderSingleImpact(), 0.05))).toBe(0);
 });
 
-it('attenuates high resonances more than low ones at the far position', () => {
+test('attenuates high resonances more than low ones at the far position', () => {
   const measureLossDb = (pitch) => measureRmsDb(renderImpacts(pitch, 0)) - measureRmsDb(renderImpacts(pitch, 1));
   expect(measureLossDb(1) - measureLossDb(0)).toBeGreaterThan(6);
 });
 
-it('limits an impact to maxPeak', () => {
+test('limits an impact to maxPeak', () => {
   expect(measurePeak(renderSingleImpact(0.1))).toBe(0.1);
 });

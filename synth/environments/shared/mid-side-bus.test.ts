@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getBandPowerDb, measurePowerSpectrum } from '../../../scripts/audio/spectrum';
 import { measurePeak, measureRmsDb } from '../../../scripts/audio/statistics';
 import { SAMPLE_RATE } from '../../../scripts/audio/stereo-audio';
@@ -15,15 +15,15 @@ function renderSine(frequencyHz) {
 }
 
 describe('MidSideBus', () => {
-  it('preserves the level of a sine that is added to it on every block', () => {
+  test('preserves the level of a sine that is added to it on every block', () => {
     expect(measureRmsDb(renderSine(5000).mid)).toBeCloseTo(-3, 1);
   });
 
-  it('suppresses the upsampling image', () => {
+  test('suppresses the upsampling image', () => {
     expect(getBandPowerDb(measurePowerSpectrum(renderSine(5000).mid), 12000, 24000)).toBeLessThan(-70);
   });
 
-  it('leaks nothing from mid into side', () => {
+  test('leaks nothing from mid into side', () => {
     expect(measurePeak(renderSine(5000).side)).toBe(0);
   });
 });

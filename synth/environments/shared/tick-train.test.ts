@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getSpectralCentroidHz, measurePowerSpectrum } from '../../../scripts/audio/spectrum';
 import { convertPowerToDb, measurePeak } from '../../../scripts/audio/statistics';
 import { SAMPLE_RATE } from '../../../scripts/audio/stereo-audio';
@@ -20,23 +20,23 @@ function renderTicks(rateHz, position = 0) {
   }).mid;
 }
 
-it('starts rateHz pulses per second', () => {
+test('starts rateHz pulses per second', () => {
   const samples = renderTicks(100);
   const onsetCount = samples.filter((sample, index) => sample !== 0 && samples[index - 1] === 0).length;
   expect(Math.abs(onsetCount / SECONDS - 100)).toBeLessThan(10);
 });
 
-it('peaks at the amplitude of the nearest source', () => {
+test('peaks at the amplitude of the nearest source', () => {
   expect(measurePeak(renderTicks(100))).toBeCloseTo(1, 1);
 });
 
-it('has equal power at every frame of a block, so that the block rate is inaudible', () => {
+test('has equal power at every frame of a block, so that the block rate is inaudible', () => {
   const powers = Array(BLOCK_FRAME_COUNT).fill(0);
   for (const [index, sample] of renderTicks(2000).entries()) powers[index % BLOCK_FRAME_COUNT] += sample * sample;
   expect(getRange(powers.map(convertPowerToDb))).toBeLessThan(1);
 });
 
-it('is more than an octave darker at the far position', () => {
+test('is more than an octave darker at the far position', () => {
   const measureCentroidHz = (position) => getSpectralCentroidHz(measurePowerSpectrum(renderTicks(100, position)));
   expect(measureCentroidHz(1) / measureCentroidHz(0)).toBeLessThan(0.5);
 });

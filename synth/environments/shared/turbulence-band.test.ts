@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { measureCorrelation, measureRmsDb } from '../../../scripts/audio/statistics';
 import { SAMPLE_RATE } from '../../../scripts/audio/stereo-audio';
 import { measurePeakFrequencyHz, renderLayer } from '../../../test/support/render-layer';
@@ -15,7 +15,7 @@ function renderBand({ centerHz = 1000, qualityFactor = 1, shelfGain = 1, rightAm
 }
 
 describe('TurbulenceBand', () => {
-  it.each([
+  test.each([
     { centerHz: 100, qualityFactor: 0.5 },
     { centerHz: 1000, qualityFactor: 10 },
     { centerHz: 5000, qualityFactor: 1 },
@@ -23,24 +23,24 @@ describe('TurbulenceBand', () => {
     expect(measureRmsDb(renderBand(shape).mid)).toBeCloseTo(-20, 0);
   });
 
-  it('peaks at its center frequency', () => {
+  test('peaks at its center frequency', () => {
     expect(measurePeakFrequencyHz(renderBand({ centerHz: 700, qualityFactor: 30 }).mid) / 700).toBeCloseTo(1, 1);
   });
 
-  it('attenuates a band above the shelf by the shelf gain', () => {
+  test('attenuates a band above the shelf by the shelf gain', () => {
     const shape = { centerHz: 4000, qualityFactor: 5 };
     const shelvedDb = measureRmsDb(renderBand({ ...shape, shelfGain: 0.5 }).mid);
     expect(shelvedDb - measureRmsDb(renderBand(shape).mid)).toBeCloseTo(-6, 0);
   });
 
-  it('has independent left and right noise', () => {
+  test('has independent left and right noise', () => {
     const { mid, side } = renderBand({});
     const left = mid.map((sample, index) => sample + side[index]);
     const right = mid.map((sample, index) => sample - side[index]);
     expect(Math.abs(measureCorrelation(left, right))).toBeLessThan(0.03);
   });
 
-  it('is fully left when the right amplitude is 0', () => {
+  test('is fully left when the right amplitude is 0', () => {
     const { mid, side } = renderBand({ rightAmplitude: 0 });
     expect(measureCorrelation(mid, side)).toBeCloseTo(1);
   });

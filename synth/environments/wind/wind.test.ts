@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getBandPowerDb, getSpectralCentroidHz, measurePowerSpectrum } from '../../../scripts/audio/spectrum';
 import { measureRmsDb } from '../../../scripts/audio/statistics';
 import { SAMPLE_RATE, sliceSeconds } from '../../../scripts/audio/stereo-audio';
@@ -33,19 +33,19 @@ function measureStepShortfallDb(Layer) {
 }
 
 describe('Wind', () => {
-  it('grows louder and brighter together', () => {
+  test('grows louder and brighter together', () => {
     const { mid } = renderEnvironment(Wind, { seconds: 40, restlessness: 0.7 });
     const windows = Array.from({ length: 40 }, (_, index) => sliceSeconds(mid, index, index + 1));
     const centroidsHz = windows.map((samples) => getSpectralCentroidHz(measurePowerSpectrum(samples)));
     expect(getPearsonCorrelation(windows.map(measureRmsDb), centroidsHz)).toBeGreaterThan(0.5);
   });
 
-  it('has a body below 200 Hz that holds over a third of its power', () => {
+  test('has a body below 200 Hz that holds over a third of its power', () => {
     const { mid } = renderEnvironment(Wind);
     expect(getBandPowerDb(measurePowerSpectrum(mid), 20, 200) - measureRmsDb(mid)).toBeGreaterThan(-4.7);
   });
 
-  it.each([
+  test.each([
     { speed: 1, diameterMeters: 0.004, expectedHz: 400 },
     { speed: 2, diameterMeters: 0.004, expectedHz: 800 },
     { speed: 1, diameterMeters: 0.002, expectedHz: 800 },
@@ -60,11 +60,11 @@ describe('Wind', () => {
     },
   );
 
-  it('follows a gust at once in the airflow', () => {
+  test('follows a gust at once in the airflow', () => {
     expect(measureStepShortfallDb(WindAirflow)).toBeLessThan(1);
   });
 
-  it('lags a gust in the leaves', () => {
+  test('lags a gust in the leaves', () => {
     expect(measureStepShortfallDb(Leaves)).toBeGreaterThan(10);
   });
 });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { CHORDS, FEELS, INTERVAL_SYSTEMS, MUSIC_VOICES } from '@/models/music-settings';
 import { PITCH_CLASSES } from '@/utils/music-labels';
 import { startSequencer } from '../../../test/support/music-sequencer';
@@ -33,14 +33,14 @@ function playEveryKey(settings) {
 describe.each(FEELS.flatMap((feel) => CHORDS.map((chord) => ({ feel, chord }))))(
   'feel $feel, chord $chord',
   ({ feel, chord }) => {
-    it.each(MUSIC_VOICES)('sounds no forbidden interval in any key with voice %s', (voice) => {
+    test.each(MUSIC_VOICES)('sounds no forbidden interval in any key with voice %s', (voice) => {
       const onsets = playEveryKey({ feel, chord, voice });
 
       expect(onsets.length).toBeGreaterThan(600);
       expect(findDissonantOnsets(onsets)).toEqual([]);
     });
 
-    it('plays only notes of the scale in any key', () => {
+    test('plays only notes of the scale in any key', () => {
       const scale = chord === 'minorNinth' && feel !== 'dark' ? DORIAN : SCALES[feel];
 
       expect(playEveryKey({ feel, chord }).filter(({ pitch, key }) => !scale.includes((pitch - key) % 12))).toEqual([]);
@@ -71,7 +71,7 @@ describe('under arbitrary setting changes', () => {
     return { sequencer, onsets };
   }
 
-  it('sounds no forbidden interval', () => {
+  test('sounds no forbidden interval', () => {
     fc.assert(
       fc.property(fc.integer(), stepsArbitrary, (seed, steps) => {
         expect(findDissonantOnsets(playSteps(seed, steps).onsets)).toEqual([]);
@@ -79,7 +79,7 @@ describe('under arbitrary setting changes', () => {
     );
   });
 
-  it("sounds only the new key's tonic triad, at full level, 2 s after a key change", () => {
+  test("sounds only the new key's tonic triad, at full level, 2 s after a key change", () => {
     fc.assert(
       fc.property(fc.integer(), stepsArbitrary, fc.integer({ min: 1, max: 11 }), (seed, steps, keyOffset) => {
         const { sequencer } = playSteps(seed, steps);

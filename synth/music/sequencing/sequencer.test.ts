@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { CHORDS, FEELS } from '@/models/music-settings';
 import { getMean } from '../../../scripts/audio/statistics';
 import { startSequencer } from '../../../test/support/music-sequencer';
@@ -36,7 +36,7 @@ function getIntervalsAboveBass(pitches) {
 }
 
 describe('chords', () => {
-  it.each([
+  test.each([
     ['fifth', [0, 7]],
     ['triad', [0, 4, 7]],
     ['sus', [0, 2, 7]],
@@ -47,26 +47,26 @@ describe('chords', () => {
     expect(getIntervalsAboveBass(collectVoicings({ chord }, 1)[0])).toEqual(expectedIntervals);
   });
 
-  it.each(FEELS)('starts each chord type on a different chord with feel %s', (feel) => {
+  test.each(FEELS)('starts each chord type on a different chord with feel %s', (feel) => {
     const firstChords = CHORDS.map((chord) => getIntervalsAboveBass(collectVoicings({ feel, chord }, 1)[0]).join());
 
     expect(new Set(firstChords).size).toBe(CHORDS.length);
   });
 
-  it.each([30, 120, 600])('changes chord about every %i s', (cycleSec) => {
+  test.each([30, 120, 600])('changes chord about every %i s', (cycleSec) => {
     const gapsSeconds = getGapsSeconds(getOnsets({ cycleSec }, NoteRole.Bass));
 
     expect(Math.abs(getMean(gapsSeconds) / cycleSec - 1)).toBeLessThan(0.1);
   });
 
-  it.each(FEELS)('never repeats a run of 30 chords in 8 hours with feel %s', (feel) => {
+  test.each(FEELS)('never repeats a run of 30 chords in 8 hours with feel %s', (feel) => {
     const voicings = collectVoicings({ feel }, 960);
     const runs = voicings.slice(30).map((_, index) => voicings.slice(index, index + 30).join());
 
     expect(new Set(runs).size).toBe(runs.length);
   });
 
-  it.each(CHORDS)('moves the upper notes of %s chords by under 2.5 semitones on average', (chord) => {
+  test.each(CHORDS)('moves the upper notes of %s chords by under 2.5 semitones on average', (chord) => {
     const upperVoicings = collectVoicings({ chord }, 100).map((pitches) => pitches.slice(1));
     const distances = upperVoicings
       .slice(1)
@@ -79,7 +79,7 @@ describe('chords', () => {
     expect(getMean(distances)).toBeLessThan(2.5);
   });
 
-  it('still overlaps both bass notes 5 s into a chord change', () => {
+  test('still overlaps both bass notes 5 s into a chord change', () => {
     const sequencer = startSequencer({ chord: 'minorNinth', cycleSec: 30 });
     advanceToNextChord(sequencer);
 
@@ -90,15 +90,15 @@ describe('chords', () => {
 });
 
 describe('alive', () => {
-  it('plays no chime at 0', () => {
+  test('plays no chime at 0', () => {
     expect(getOnsets({ alive: 0 }, NoteRole.Chime)).toEqual([]);
   });
 
-  it('plays no harmonic at 0', () => {
+  test('plays no harmonic at 0', () => {
     expect(getOnsets({ alive: 0 }, NoteRole.Harmonic)).toEqual([]);
   });
 
-  it.each(['Chime', 'Harmonic'])('plays more %s notes as it rises', (roleName) => {
+  test.each(['Chime', 'Harmonic'])('plays more %s notes as it rises', (roleName) => {
     const [lowCount, middleCount, highCount] = [0.05, 0.3, 1].map(
       (alive) => getOnsets({ alive }, NoteRole[roleName]).length,
     );
@@ -108,11 +108,11 @@ describe('alive', () => {
     expect(highCount).toBeGreaterThan(middleCount);
   });
 
-  it('keeps chimes at least 8 s apart at 1', () => {
+  test('keeps chimes at least 8 s apart at 1', () => {
     expect(Math.min(...getGapsSeconds(getOnsets({ alive: 1 }, NoteRole.Chime, 0.05)))).toBeGreaterThanOrEqual(8);
   });
 
-  it('keeps chimes at least 8 s apart across key changes', () => {
+  test('keeps chimes at least 8 s apart across key changes', () => {
     const sequencer = startSequencer({ alive: 1 });
 
     const chimes = Array.from({ length: 100 }).flatMap((_, index) => {

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { INTERNAL_BLOCK_FRAME_COUNT, TICK_BLOCK_COUNT } from '../rates';
 import { OscillatorBank } from './oscillator-bank';
 import { SineOscillator } from './sine-oscillator';
@@ -14,7 +14,7 @@ function createOscillator(angularFrequency) {
   return oscillator;
 }
 
-it.each([1, 4, 7])('sums %i oscillators', (oscillatorCount) => {
+test.each([1, 4, 7])('sums %i oscillators', (oscillatorCount) => {
   const angularFrequencies = Array.from({ length: oscillatorCount }, (_, index) => 0.1 + 0.3 * index);
   const bank = new OscillatorBank(oscillatorCount);
   for (const angularFrequency of angularFrequencies) bank.addOscillator(createOscillator(angularFrequency));
@@ -27,7 +27,7 @@ it.each([1, 4, 7])('sums %i oscillators', (oscillatorCount) => {
   }
 });
 
-it('keeps phase and amplitude through as many frequency changes as 13 hours of vibrato make', () => {
+test('keeps phase and amplitude through as many frequency changes as 13 hours of vibrato make', () => {
   // Each frequency completes a whole number of periods per block, so every block ends at phase 0.
   const angularFrequencies = [1, 2].map((periodCount) => (2 * Math.PI * periodCount) / INTERNAL_BLOCK_FRAME_COUNT);
   const oscillator = createOscillator(angularFrequencies[0]);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { applyScene, renderSeconds, startScene } from '../../../scripts/audio/scene';
 import { measurePowerSpectrum } from '../../../scripts/audio/spectrum';
 import {
@@ -69,21 +69,21 @@ describe.each([
   const { left, right } = renderImpulseResponse(roomSize, 1, decaySeconds);
   const lowDecaySeconds = measureDecaySeconds(left, 500, 0.2 * decaySeconds, decaySeconds);
 
-  it(`decays in about ${decaySeconds} s at 500 Hz`, () => {
+  test(`decays in about ${decaySeconds} s at 500 Hz`, () => {
     expect(Math.abs(lowDecaySeconds / decaySeconds - 1)).toBeLessThan(0.15);
   });
 
-  it('decays faster at 6 kHz', () => {
+  test('decays faster at 6 kHz', () => {
     expect(measureDecaySeconds(left, 6000, 0.1 * decaySeconds, 0.5 * decaySeconds) / lowDecaySeconds).toBeLessThan(
       0.75,
     );
   });
 
-  it('has uncorrelated channels', () => {
+  test('has uncorrelated channels', () => {
     expect(Math.abs(measureCorrelation(left, right))).toBeLessThan(0.1);
   });
 
-  it('has a tail as dense as Gaussian noise', () => {
+  test('has a tail as dense as Gaussian noise', () => {
     const tail = sliceSeconds(left, 0.1 + 0.1 * decaySeconds, 0.12 + 0.1 * decaySeconds);
 
     // 31.7% of Gaussian samples lie beyond one standard deviation; a sparse echo pattern has far fewer.
@@ -91,7 +91,7 @@ describe.each([
     expect(getMean(tail.map((sample) => Number(Math.abs(sample) > deviation))) / 0.317).toBeGreaterThan(0.85);
   });
 
-  it('has no mode that rings above its neighbors', () => {
+  test('has no mode that rings above its neighbors', () => {
     const { densities, binWidthHz } = measurePowerSpectrum(sliceSeconds(left, 0.3 * decaySeconds));
 
     const bands = Array.from({ length: 10 }, (_, index) =>
@@ -101,7 +101,7 @@ describe.each([
     expect(Math.max(...bands.map((band) => convertPowerToDb(measurePeak(band) / getMean(band))))).toBeLessThan(11);
   });
 
-  it('is as loud as the direct sound at echo 1', () => {
+  test('is as loud as the direct sound at echo 1', () => {
     const [dryLufs, wetLufs] = [0, 1].map((echo) =>
       measureSceneLoudnessLufs({ nodes: [{}], space: { roomSize, echo } }),
     );
@@ -110,11 +110,11 @@ describe.each([
   });
 });
 
-it('is dry at echo 0', () => {
+test('is dry at echo 0', () => {
   expect(measurePeak(renderImpulseResponse(1, 0, 1).left)).toBe(0);
 });
 
-it('stays stable while the size sweeps', () => {
+test('stays stable while the size sweeps', () => {
   const synth = startScene({});
 
   const { left } = renderSeconds(synth, 10, (seconds) =>
@@ -124,7 +124,7 @@ it('stays stable while the size sweeps', () => {
   expect(measurePeak(left)).toBeLessThan(0.7);
 });
 
-it('ends in digital silence after the last source', () => {
+test('ends in digital silence after the last source', () => {
   const synth = startScene({ nodes: [{}] });
   renderSeconds(synth, 1);
 
