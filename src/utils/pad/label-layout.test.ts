@@ -13,6 +13,8 @@ function getLabelBoxes(centers) {
 
 const areBoxesOverlapping = (first, second) =>
   Math.abs(first.x - second.x) < LABEL_SIZE.width && Math.abs(first.y - second.y) < LABEL_SIZE.height;
+const findOverlappingBoxes = (boxes) =>
+  boxes.filter((box) => boxes.some((other) => other !== box && areBoxesOverlapping(box, other)));
 
 test('a label is centered below its node', () => {
   expect(getLabelBoxes([{ x: 180, y: 200 }])).toEqual([{ ...LABEL_SIZE, x: 180, y: 272 }]);
@@ -36,8 +38,12 @@ test('a label avoids the axis label', () => {
 
 test('the labels of six nodes in one position do not overlap', () => {
   const boxes = getLabelBoxes(new Array(6).fill({ x: 180, y: 260 }));
-  const overlapping = boxes.filter((box) => boxes.some((other) => other !== box && areBoxesOverlapping(box, other)));
-  expect(overlapping).toEqual([]);
+  expect(findOverlappingBoxes(boxes)).toEqual([]);
+});
+
+test('the labels of six nodes in a corner do not overlap', () => {
+  const boxes = getLabelBoxes(new Array(6).fill({ x: 54, y: 80 }));
+  expect(findOverlappingBoxes(boxes)).toEqual([]);
 });
 
 test('every label stays inside the canvas', () => {

@@ -15,8 +15,10 @@ const SIDES = [
   { x: 1, y: -0.6 },
   { x: -1, y: -0.6 },
 ];
-/** Text over glass is still legible, whereas text over text is not. */
-const LABEL_OVERLAP_WEIGHT = 6;
+/** Where every side overlaps another label, the sides are tried again one label height further out. */
+const MAX_RING_COUNT = 4;
+/** Text over glass is still legible, whereas text over text is not, so this exceeds any overlap with nodes. */
+const LABEL_OVERLAP_COST = 1000;
 /** A later side must avoid this many more points of overlap to be chosen. */
 const MIN_IMPROVEMENT = 2;
 
@@ -35,7 +37,7 @@ function getLabelBox(circle: Circle, side: Point, size: Extent, canvas: Extent):
   };
 }
 
-/** Returns how deep `box` reaches into `circles` and, weighted, into `labelBoxes`, in points. */
+/** Returns how deep `box` reaches into `circles`, in points, plus a fixed cost for each of `labelBoxes` it overlaps. */
 function getOverlapCost(box: LabelBox, circles: Circle[], labelBoxes: LabelBox[]): number {
   'worklet';
   let cost = 0;
@@ -47,9 +49,9 @@ function getOverlapCost(box: LabelBox, circles: Circle[], labelBoxes: LabelBox[]
     cost += Math.max(0, circle.radius + LABEL_GAP - getDistance(circle, nearestPoint));
   }
   for (const other of labelBoxes) {
-    const overlapX = (box.width + other.width) / 2 - Math.abs(box.x - other.x);
+    const overlapX = (box.width + other.width) / 2 + LABEL_GAP - Math.abs(box.x - other.x);
     const overlapY = (box.height + other.height) / 2 - Math.abs(box.y - other.y);
-    cost += LABEL_OVERLAP_WEIGHT * Math.max(0, Math.min(overlapX, overlapY));
+    if (overlapX > 0 && overlapY > 0) cost += LABEL_OVERLAP_COST;
   }
   return cost;
 }
@@ -68,12 +70,16 @@ export function layOutLabels(
     if (!size) continue;
     const earlierBoxes = [legendBox, ...Object.values(boxes)];
     let bestCost = Number.POSITIVE_INFINITY;
-    for (const side of SIDES) {
-      const box = getLabelBox(circle, side, size, canvas);
-      const cost = getOverlapCost(box, circles, earlierBoxes);
-      if (cost > bestCost - MIN_IMPROVEMENT) continue;
-      bestCost = cost;
-      boxes[circle.id] = box;
+    for (let ringIndex = 0; ringIndex < MAX_RING_COUNT && bestCost >= LABEL_OVERLAP_COST; ringIndex++) {
+      const ring = { ...circle, radius: circle.radius + ringIndex * size.height };
+      for (const side of SIDES) {
+        const box = getLabelBox(ring, side, size, canvas);
+        const cost = getOverlapCost(box, circles, earlierBoxes);
+        if (cost > bestCost - MIN_IMPROVEMENT) continue;
+        bestCost = cost;
+        boxes[circle.id] = box;
+        if (bestCost < MIN_IMPROVEMENT) break;
+      }
     }
   }
   return boxes;
