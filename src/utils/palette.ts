@@ -15,7 +15,7 @@ export interface Palette extends BaseColors {
   danger: string;
 }
 
-export const MINIMUM_TEXT_CONTRAST = 4.5;
+const MINIMUM_TEXT_CONTRAST = 4.5;
 /** Contrast of a custom background with pure white or black that leaves room for cards and tinted text. */
 const MINIMUM_BACKGROUND_CONTRAST = 12;
 const SOFT_FILL_ALPHA: Record<ColorScheme, number> = { dark: 0.15, light: 0.1 };
