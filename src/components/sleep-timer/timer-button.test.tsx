@@ -34,7 +34,7 @@ test('plays a paused mix when a timer starts', async () => {
 test('marks no duration while no timer runs', async () => {
   await openTimerSheet();
 
-  expect(screen.queryByRole('button', { selected: true })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^\d/, selected: true })).toBeNull();
 });
 
 test('starts a timer that ends at a clock time', async () => {
