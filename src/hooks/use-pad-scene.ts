@@ -1,4 +1,4 @@
-import { type DerivedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { type DerivedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import type { SoundNode } from '@/models/sound-node';
 import { createNodePose, type NodePose } from '@/utils/pad/node-pose';
 import { areCirclesEqual, getNodeCircles, layOutNodes, type NodeLayout } from '@/utils/pad/pad-layout';
@@ -14,14 +14,17 @@ export interface PadScene extends NodeDynamicsState {
 export function usePadScene(nodes: SoundNode[], poses: DerivedValue<NodePose[]>, metrics: PadMetrics): PadScene {
   const { dynamics, intensity } = useNodeDynamics(poses);
   const restingCircles = getNodeCircles(nodes.map(createNodePose), {}, 0, metrics);
-  const layout = useSharedValue(layOutNodes(restingCircles, metrics.filletRadius));
+  const cachedLayout = useSharedValue(layOutNodes(restingCircles, metrics.filletRadius));
 
-  useAnimatedReaction(
-    () => getNodeCircles(poses.get(), dynamics.get(), intensity.get(), metrics),
-    (circles) => {
-      if (!areCirclesEqual(circles, layout.get())) layout.set(layOutNodes(circles, metrics.filletRadius));
-    },
-  );
+  // Reanimated runs a derived value before the styles that read it. A reaction would run after them, a frame late.
+  const layout = useDerivedValue(() => {
+    const circles = getNodeCircles(poses.get(), dynamics.get(), intensity.get(), metrics);
+    const previousLayout = cachedLayout.get();
+    if (areCirclesEqual(circles, previousLayout)) return previousLayout;
+    const nextLayout = layOutNodes(circles, metrics.filletRadius, previousLayout);
+    cachedLayout.set(nextLayout);
+    return nextLayout;
+  });
 
   return { layout, dynamics, intensity };
 }

@@ -9,7 +9,7 @@ import type { PadScene } from '@/hooks/use-pad-scene';
 import { useTheme } from '@/providers/theme-provider';
 import { clampToRange } from '@/utils/geometry';
 import { getNoiseColorHex } from '@/utils/node-appearance';
-import { getNodeTransform } from '@/utils/pad/pad-layout';
+import { getNodeTransform, snapToStep } from '@/utils/pad/pad-layout';
 import { MergedBody } from './merged-body';
 import { getNodeFrameStyle } from './node-frame';
 
@@ -18,6 +18,10 @@ const RESTING_GLOW_OPACITY = 0.8;
 const GLOW_OPACITY_DEPTH = 0.6;
 const GLOW_SCALE_DEPTH = 0.25;
 const PRESS_FADE_MS = 140;
+/** The smallest visible changes: about one 8-bit level of the glow, and a quarter point of the reflections. */
+const GLOW_BOOST_STEP = 0.04;
+const OVERLAP_COUNT_STEP = 0.025;
+const REFLECTION_STRETCH_STEP = 0.006;
 
 interface GlassNodeProps {
   nodeId: string;
@@ -35,6 +39,14 @@ export function GlassNode({ nodeId, color, maxRadius, scene, pressedNodeId }: Gl
   const diameter = 2 * maxRadius;
   const nodeLayout = useDerivedValue(() => layout.get().find((node) => node.id === nodeId));
   const press = useDerivedValue(() => withTiming(pressedNodeId.get() === nodeId ? 1 : 0, { duration: PRESS_FADE_MS }));
+  // Numbers, unlike objects, notify a style only when they change.
+  const overlapCount = useDerivedValue(() => snapToStep(nodeLayout.get()?.overlapCount ?? 1, OVERLAP_COUNT_STEP));
+  const glowBoost = useDerivedValue(() =>
+    snapToStep(press.get() + intensity.get() * (dynamics.get()[nodeId]?.pulse ?? 0), GLOW_BOOST_STEP),
+  );
+  const reflectionStretch = useDerivedValue(() =>
+    snapToStep(intensity.get() * (dynamics.get()[nodeId]?.stretch ?? 0), REFLECTION_STRETCH_STEP),
+  );
 
   const nodeStyle = useAnimatedStyle(() => {
     const node = nodeLayout.get();
@@ -48,17 +60,17 @@ export function GlassNode({ nodeId, color, maxRadius, scene, pressedNodeId }: Gl
   });
 
   const glowStyle = useAnimatedStyle(() => {
-    const boost = press.get() + intensity.get() * (dynamics.get()[nodeId]?.pulse ?? 0);
-    const opacity = (RESTING_GLOW_OPACITY + GLOW_OPACITY_DEPTH * boost) / (nodeLayout.get()?.overlapCount ?? 1);
+    const boost = glowBoost.get();
+    const opacity = (RESTING_GLOW_OPACITY + GLOW_OPACITY_DEPTH * boost) / overlapCount.get();
     return { opacity: clampToRange(opacity, 0, 1), transform: [{ scale: 1 + GLOW_SCALE_DEPTH * boost }] };
   });
 
   const bodyStyle = useAnimatedStyle(() => ({ opacity: nodeLayout.get()?.outline.length ? 0 : 1 }));
 
   const reflectionStyle = useAnimatedStyle(() => {
-    const stretch = intensity.get() * (dynamics.get()[nodeId]?.stretch ?? 0);
+    const stretch = reflectionStretch.get();
     return {
-      opacity: 1 / (nodeLayout.get()?.overlapCount ?? 1),
+      opacity: 1 / overlapCount.get(),
       transform: [{ scaleX: 1 + stretch }, { scaleY: 1 - stretch }],
     };
   });

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { type DerivedValue, useAnimatedProps } from 'react-native-reanimated';
 import { AnimatedPath } from '@/components/ui/animated-path';
 import { formatOutlinePath } from '@/utils/pad/merged-outline';
-import type { NodeLayout } from '@/utils/pad/pad-layout';
+import type { OutlineSnapshot } from '@/utils/pad/outline-snapshot';
 
 /** A shape outside the view box. For an empty path, iOS paints the gradient over the whole canvas. */
 const OFFSCREEN_PATH = 'M9000 9000h1v1Z';
 
 interface MergedBodyBandProps {
-  nodeLayout: DerivedValue<NodeLayout | undefined>;
+  snapshot: DerivedValue<OutlineSnapshot | undefined>;
   paint: string;
   width: number;
   opacity: number;
@@ -17,10 +17,10 @@ interface MergedBodyBandProps {
 }
 
 /** A stroke along the inside of a merged outline. */
-export function MergedBodyBand({ nodeLayout, paint, width, opacity, fillOpacity }: MergedBodyBandProps): ReactNode {
+export function MergedBodyBand({ snapshot, paint, width, opacity, fillOpacity }: MergedBodyBandProps): ReactNode {
   const pathProps = useAnimatedProps(() => {
-    const node = nodeLayout.get();
-    return { d: node?.outline.length ? formatOutlinePath(node.outline, node, width / 2) : OFFSCREEN_PATH };
+    const drawn = snapshot.get();
+    return { d: drawn?.outline.length ? formatOutlinePath(drawn.outline, drawn.origin, width / 2) : OFFSCREEN_PATH };
   });
 
   return (

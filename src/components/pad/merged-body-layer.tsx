@@ -3,16 +3,14 @@ import { View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import Svg, { Defs, RadialGradient, Stop } from 'react-native-svg';
 import { OUTLINE_UNIT_RADIUS } from '@/utils/pad/merged-outline';
-import type { NodeLayout } from '@/utils/pad/pad-layout';
+import { FADE_RADIUS_RATIO, type OutlineSnapshot } from '@/utils/pad/outline-snapshot';
 import { MergedBodyBand } from './merged-body-band';
 
-/** The distance at which a node's tint has faded out, relative to its radius. */
-const FADE_RADIUS_RATIO = 1.75;
 const FADE_RADIUS = FADE_RADIUS_RATIO * OUTLINE_UNIT_RADIUS;
 const VIEW_BOX = [-FADE_RADIUS, -FADE_RADIUS, 2 * FADE_RADIUS, 2 * FADE_RADIUS].join(' ');
 
-export interface MergedBodyLayerProps {
-  nodeLayout: DerivedValue<NodeLayout | undefined>;
+interface MergedBodyLayerProps {
+  snapshot: DerivedValue<OutlineSnapshot | undefined>;
   tint: string;
   diameter: number;
   bands: { width: number; opacity: number; fillOpacity?: number }[];
@@ -20,7 +18,7 @@ export interface MergedBodyLayerProps {
   resolution: number;
 }
 
-export function MergedBodyLayer({ nodeLayout, tint, diameter, bands, resolution }: MergedBodyLayerProps): ReactNode {
+export function MergedBodyLayer({ snapshot, tint, diameter, bands, resolution }: MergedBodyLayerProps): ReactNode {
   const gradientId = useId();
   const size = diameter * FADE_RADIUS_RATIO;
   // An even size keeps the offset on whole points.
@@ -37,7 +35,7 @@ export function MergedBodyLayer({ nodeLayout, tint, diameter, bands, resolution 
           </RadialGradient>
         </Defs>
         {bands.map((band) => (
-          <MergedBodyBand key={band.width} nodeLayout={nodeLayout} paint={`url(#${gradientId})`} {...band} />
+          <MergedBodyBand key={band.width} snapshot={snapshot} paint={`url(#${gradientId})`} {...band} />
         ))}
       </Svg>
     </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { getOrbIconSize } from '@/components/glass/glass-orb';
 import { Icon } from '@/components/ui/icon';
 import type { PadScene } from '@/hooks/use-pad-scene';
@@ -22,13 +22,16 @@ export function NodeFace({ node, maxRadius, scene }: NodeFaceProps): ReactNode {
   const { t } = useTranslation();
   const { layout, dynamics } = scene;
   const nodeId = node.id;
+  const circle = useDerivedValue(() => layout.get().find(({ id }) => id === nodeId));
+  const x = useDerivedValue(() => circle.get()?.x ?? 0);
+  const y = useDerivedValue(() => circle.get()?.y ?? 0);
+  const radius = useDerivedValue(() => circle.get()?.radius ?? 0);
 
   const positionStyle = useAnimatedStyle(() => {
-    const circle = layout.get().find(({ id }) => id === nodeId);
-    if (!circle) return { opacity: 0 };
+    if (radius.get() === 0) return { opacity: 0 };
     return {
       opacity: 1,
-      transform: [{ translateX: circle.x }, { translateY: circle.y }, { scale: circle.radius / maxRadius }],
+      transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: radius.get() / maxRadius }],
     };
   });
 

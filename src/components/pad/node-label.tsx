@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
-import Animated, { type DerivedValue, useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
+import Animated, { type DerivedValue } from 'react-native-reanimated';
 import { getNodeShortName } from '@/components/glass/node-short-name';
 import { AppText } from '@/components/ui/app-text';
+import { usePadLabelStyle } from '@/hooks/use-pad-label-style';
 import type { PadScene } from '@/hooks/use-pad-scene';
 import type { SoundNode } from '@/models/sound-node';
 import { useTheme } from '@/providers/theme-provider';
@@ -12,7 +13,6 @@ import { getNodeDetail, getNodeName } from '@/utils/node-labels';
 import type { LabelBox } from '@/utils/pad/label-layout';
 
 const FRAME_STYLE = { position: 'absolute', left: 0, top: 0, maxWidth: '60%' } as const;
-const SIDE_CHANGE_SPRING = { duration: 200, dampingRatio: 1 };
 /** The list view shows the same text at any size. */
 const MAX_FONT_SCALE = 1.3;
 
@@ -37,22 +37,7 @@ export function NodeLabel({ node, hasDetail, layout, labelBoxes, onMeasure }: No
     maxFontSizeMultiplier: MAX_FONT_SCALE,
     style: { textShadowColor: colors.background, textShadowRadius: 3 },
   } as const;
-
-  // The label follows its node without lag; only its offset animates, when it changes sides.
-  const positionStyle = useAnimatedStyle(() => {
-    const circle = layout.get().find(({ id }) => id === nodeId);
-    const box = labelBoxes.get()[nodeId];
-    if (!circle || !box) return { opacity: 0 };
-    return {
-      opacity: withTiming(1),
-      transform: [
-        { translateX: circle.x - box.width / 2 },
-        { translateY: circle.y - box.height / 2 },
-        { translateX: withSpring(Math.round(box.x - circle.x), SIDE_CHANGE_SPRING) },
-        { translateY: withSpring(Math.round(box.y - circle.y), SIDE_CHANGE_SPRING) },
-      ],
-    };
-  });
+  const positionStyle = usePadLabelStyle(nodeId, layout, labelBoxes);
 
   function handleLayout(event: LayoutChangeEvent): void {
     const { width, height } = event.nativeEvent.layout;

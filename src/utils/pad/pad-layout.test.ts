@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createRestingDynamics } from './node-dynamics';
 import { interpolatePoses } from './node-pose';
 import { areCirclesEqual, getNodeCircles, getNodeTransform, layOutNodes } from './pad-layout';
@@ -59,4 +59,40 @@ test('a changed node moves from its previous pose', () => {
 
 test('a new node grows in its final position', () => {
   expect(interpolatePoses([], [wind], 0.5)).toEqual([{ ...wind, scale: 0.6 }]);
+});
+
+describe('outline snapshots', () => {
+  const layOutChain = (lastOffset, previousLayout) =>
+    layOutNodes(
+      [0, 100, 200 + lastOffset].map((x, index) => ({ id: `node-${index}`, x, y: 0, radius: 50 })),
+      metrics.filletRadius,
+      previousLayout,
+    );
+  const initialLayout = layOutChain(0, []);
+  const [first, middle] = initialLayout;
+
+  test("a quarter-point move keeps the neighbor's rim", () => {
+    expect(layOutChain(0.25, initialLayout)[1].rimSnapshot).toBe(middle.rimSnapshot);
+  });
+
+  test("quarter-point moves accumulate until they replace the neighbor's rim", () => {
+    const layout = [0.25, 0.5, 0.75, 1].reduce((previous, offset) => layOutChain(offset, previous), initialLayout);
+    expect(layout[1].rimSnapshot).not.toBe(middle.rimSnapshot);
+  });
+
+  test("a one-point move keeps the neighbor's body", () => {
+    expect(layOutChain(1, initialLayout)[1].bodySnapshot).toBe(middle.bodySnapshot);
+  });
+
+  test("a ten-point move replaces the neighbor's body", () => {
+    expect(layOutChain(10, initialLayout)[1].bodySnapshot).not.toBe(middle.bodySnapshot);
+  });
+
+  test("a move beyond a node's tint keeps its rim", () => {
+    expect(layOutChain(10, initialLayout)[0].rimSnapshot).toBe(first.rimSnapshot);
+  });
+
+  test('a node that leaves its cluster draws no outline', () => {
+    expect(layOutChain(100, initialLayout)[2].rimSnapshot.outline).toEqual([]);
+  });
 });

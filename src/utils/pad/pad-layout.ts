@@ -2,6 +2,7 @@ import { type Circle, getDistance, type Point } from '../geometry';
 import { type Arc, findClusters, traceOutline } from './merged-outline';
 import type { DynamicsByNodeId } from './node-dynamics';
 import type { NodePose } from './node-pose';
+import { createOutlineSnapshot, type OutlineSnapshot, sampleOutline, selectOutlineSnapshot } from './outline-snapshot';
 import { convertPositionToPoint, getNodeRadius, type PadMetrics } from './pad-metrics';
 
 /** The relative change of radius when a motion doubles the gain. */
@@ -10,8 +11,12 @@ const SWELL_DEPTH = 0.09;
 const SWAY_DEPTH = 0.5;
 /** The relative change of size at the largest pulse. */
 const PULSE_DEPTH = 0.1;
-/** Circles snap to this step, in points, so that slow motion redraws an outline only a few times a second. */
+/** Circles snap to this step, in points, so that slow motion changes the layout only a few times a second. */
 const POSITION_STEP = 0.25;
+/** How far a drawn rim may be from the outline, relative to the node's radius: a quarter of the rim's width. */
+const RIM_TOLERANCE = 0.0075;
+/** The body is faint and drawn at a low resolution, so it tolerates most of the rim's width. */
+const BODY_TOLERANCE = 0.025;
 
 export interface NodeCircle extends Circle {
   id: string;
@@ -23,6 +28,9 @@ export interface NodeLayout extends NodeCircle {
   clusterCenter: Point;
   /** Empty for a node that is not merged. */
   outline: Arc[];
+  /** Each snapshot keeps its identity until its layer needs a redraw. */
+  rimSnapshot: OutlineSnapshot;
+  bodySnapshot: OutlineSnapshot;
   /** 1 for a node that overlaps none, up to the node count for nodes in one position. */
   overlapCount: number;
 }
@@ -37,9 +45,9 @@ function getMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value / values.length, 0);
 }
 
-function snapToStep(value: number): number {
+export function snapToStep(value: number, step: number): number {
   'worklet';
-  return Math.round(value / POSITION_STEP) * POSITION_STEP;
+  return Math.round(value / step) * step;
 }
 
 /** Returns each node's circle with its motion, which `intensity` scales from 0 (at rest) to 1. */
@@ -55,7 +63,12 @@ export function getNodeCircles(
     const scale = pose.scale * (1 + SWELL_DEPTH * intensity * (dynamics[pose.id]?.swell ?? 0));
     const { x, y } = convertPositionToPoint({ tilt, level: pose.level }, metrics);
     const radius = getNodeRadius(pose.width, metrics) * scale;
-    return { id: pose.id, x: snapToStep(x), y: snapToStep(y), radius: snapToStep(radius) };
+    return {
+      id: pose.id,
+      x: snapToStep(x, POSITION_STEP),
+      y: snapToStep(y, POSITION_STEP),
+      radius: snapToStep(radius, POSITION_STEP),
+    };
   });
 }
 
@@ -69,18 +82,28 @@ export function areCirclesEqual(first: NodeCircle[], second: NodeCircle[]): bool
   );
 }
 
-export function layOutNodes(circles: NodeCircle[], filletRadius: number): NodeLayout[] {
+/** Merges `circles` into clusters, reusing the snapshots of `previousLayout` that are within tolerance. */
+export function layOutNodes(
+  circles: NodeCircle[],
+  filletRadius: number,
+  previousLayout: NodeLayout[] = [],
+): NodeLayout[] {
   'worklet';
   return findClusters(circles, filletRadius).flatMap((cluster) => {
     const clusterIds = cluster.map((circle) => circle.id);
     const clusterCenter = { x: getMean(cluster.map(({ x }) => x)), y: getMean(cluster.map(({ y }) => y)) };
     const outline = cluster.length > 1 ? traceOutline(cluster, filletRadius) : [];
+    const outlinePoints = sampleOutline(outline);
     return cluster.map((circle) => {
       const overlapCount = cluster.reduce(
         (sum, other) => sum + Math.max(0, 1 - getDistance(circle, other) / (circle.radius + other.radius)),
         0,
       );
-      return { ...circle, clusterIds, clusterCenter, outline, overlapCount };
+      const previous = previousLayout.find(({ id }) => id === circle.id);
+      const snapshot = createOutlineSnapshot(outline, outlinePoints, circle);
+      const rimSnapshot = selectOutlineSnapshot(previous?.rimSnapshot, snapshot, RIM_TOLERANCE);
+      const bodySnapshot = selectOutlineSnapshot(previous?.bodySnapshot, snapshot, BODY_TOLERANCE);
+      return { ...circle, clusterIds, clusterCenter, outline, rimSnapshot, bodySnapshot, overlapCount };
     });
   });
 }
