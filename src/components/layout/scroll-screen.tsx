@@ -1,14 +1,18 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useContentInsets } from '@/hooks/use-content-insets';
 import { useScrollPadding } from '@/hooks/use-scroll-padding';
 import { Screen, type ScreenProps } from './screen';
 
 interface ScrollScreenProps extends ScreenProps {
   scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
 }
 
-export function ScrollScreen({ scrollRef, children, ...headerProps }: ScrollScreenProps): ReactNode {
+export function ScrollScreen({ scrollRef, footer, children, ...headerProps }: ScrollScreenProps): ReactNode {
   const scrollPadding = useScrollPadding();
+  const insets = useContentInsets();
 
   return (
     <Screen {...headerProps}>
@@ -22,6 +26,11 @@ export function ScrollScreen({ scrollRef, children, ...headerProps }: ScrollScre
           {children}
         </View>
       </ScrollView>
+      {footer && (
+        <View className="border-border border-t" style={[scrollPadding, { paddingBottom: insets.bottom }]}>
+          {footer}
+        </View>
+      )}
     </Screen>
   );
 }

@@ -39,6 +39,7 @@ export function UnlockScreen(): ReactNode {
     <ScrollScreen
       title={t(hasPaid ? 'unlock.paidTitle' : 'unlock.title')}
       actions={<IconButton label={t('common.close')} icon="close" onPress={closeScreen} />}
+      footer={<SupportIdRow />}
     >
       <View className={clsx('w-full gap-5 self-center', isSideBySide ? 'flex-row' : 'max-w-120')}>
         <View className={columnClassName}>
@@ -61,8 +62,6 @@ export function UnlockScreen(): ReactNode {
           {!hasPaid && <PlanOffer />}
           {!isPaidState(access) && <Button label={t('unlock.restore')} isBusy={isRestoring} onPress={startRestore} />}
           <Card>
-            <SupportIdRow />
-            <Divider />
             {hasPaid && <SubscriptionRow />}
             {hasPaid && <Divider />}
             <PrivacyRow />
